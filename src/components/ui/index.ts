@@ -1,0 +1,15 @@
+export { Badge, ProBadge } from './Badge';
+export { Button } from './Button';
+export { Card, Divider, RowGroup } from './Card';
+export { ConfirmDialog } from './ConfirmDialog';
+export { Icon, type IconName } from './Icon';
+export { IconButton } from './IconButton';
+export { Notice } from './Notice';
+export { QueryView } from './QueryView';
+export { Row, SwitchRow } from './Row';
+export { Screen } from './Screen';
+export { Segmented, type Choice } from './Segmented';
+export { Sheet } from './Sheet';
+export { EmptyView, ErrorView, LoadingView } from './StateViews';
+export { Text, type TextTone } from './Text';
+export { TextField } from './TextField';
