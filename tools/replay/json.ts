@@ -1,0 +1,35 @@
+import type { LiveFrame } from '@/engine/frames';
+import type { DriveResult } from '@/engine/results';
+
+/** Each frame becomes text at once, which keeps hours of them small in memory. */
+export function frameJson({
+  timeS,
+  phase,
+  speedMps,
+  longG,
+  latG,
+  leanDeg,
+  lap,
+}: LiveFrame): string {
+  return JSON.stringify({
+    timeS,
+    phase,
+    speedMps,
+    longG,
+    latG,
+    leanDeg,
+    gapMs: lap?.gapMs ?? null,
+  });
+}
+
+export function fileJson(drives: DriveResult[], frames: string[] | null): string {
+  const drivesJson = JSON.stringify(
+    drives.map(({ course, smoothedSamples: _samples, ...drive }) => ({
+      ...drive,
+      sfLine: course?.sfLine ?? null,
+      sectorLines: course?.sectors ?? null,
+      lapLengthM: course?.lengthM ?? null,
+    })),
+  );
+  return `{"drives":${drivesJson}${frames ? `,"live":[${frames.join(',')}]` : ''}}`;
+}
