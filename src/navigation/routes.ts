@@ -15,8 +15,9 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Slip: { driveId: string };
   Analysis: { driveId: string };
+  Share: { driveId: string };
   /** Without an id, the form adds a vehicle. */
-  VehicleForm: { vehicleId?: string } | undefined;
+  VehicleEdit: { vehicleId?: string } | undefined;
   Tracks: undefined;
   Settings: undefined;
   Safety: undefined;

@@ -1,0 +1,3 @@
+import { usePlan } from './usePlan';
+
+export const useIsPro = (): boolean => usePlan().isPro;
