@@ -1,9 +1,3 @@
-import { OBD_OFF, type EngineValues, type ObdState } from './state';
+import { ObdConnection } from './ObdConnection';
 
-export const obd = {
-  getState: (): ObdState => OBD_OFF,
-  subscribe:
-    (_listener: () => void): (() => void) =>
-    () => {},
-  valuesForSample: (_drive: { demo: boolean }): EngineValues | null => null,
-};
+export const obd = new ObdConnection();

@@ -37,3 +37,10 @@ export const OBD_OFF: ObdState = {
   values: NO_ENGINE_VALUES,
   problem: null,
 };
+
+export type BluetoothAccess = 'ready' | 'off' | 'denied' | 'unsupported';
+
+export interface NearbyDevice {
+  id: string;
+  name: string;
+}

@@ -1,0 +1,3 @@
+import { needsPhone, type OpenLink } from './link';
+
+export const bleLink = (_deviceId: string): OpenLink => needsPhone;
