@@ -1,0 +1,82 @@
+import type { LiveFrame } from '@/engine/frames';
+import type { DriveMode } from '@/engine/options';
+import type { DriveDetail, DriveOptions, DriveOrigin, EngineValues } from '@/lib/model';
+
+/** The free and Pro rules. Each drive asks once, as it starts, so an expiry never interrupts it. */
+export interface RecorderPolicy {
+  mayTimeLaps(origin: DriveOrigin): boolean;
+  /** Whether the next valid 0-60 is past the free allowance. Never asked for a demo drive. */
+  withholdsNextZeroToSixty(): boolean;
+  /** A valid, real 0-60 was shown. Recovery can report a drive again, which must count once. */
+  countZeroToSixty(driveId: string, finishedAt: number): void;
+}
+
+export interface RecorderSettings extends DriveOptions {
+  vehicleId: string | null;
+}
+
+export interface ActiveDrive {
+  id: string;
+  mode: DriveMode;
+  /** On the frames' clock. */
+  startS: number;
+  /** The run is past the free allowance, so its frames carry no `run`. */
+  withheld: boolean;
+}
+
+export interface RecorderStatus {
+  /** Where readings come from now. Null when nothing runs. */
+  source: DriveOrigin | null;
+  /** How many times faster than life a demo plays. */
+  demoSpeed: number;
+  drive: ActiveDrive | null;
+  /** A new object each time a drive ends, or for a file when its last drive has. */
+  lastFinished: DriveDetail | null;
+  /** Why drives are not reaching storage. Timing goes on, and the write is tried again. */
+  saveError: string | null;
+  /** Why the phone gives no fixes. It is tried again. */
+  sourceError: string | null;
+  /** 0 to 1 while a recording is being opened. */
+  importProgress: number | null;
+}
+
+export type Unsubscribe = () => void;
+
+/** A recording that the user chose, not yet read. */
+export interface RecordingFile {
+  sizeBytes: number;
+  readBytes(): Promise<Uint8Array>;
+}
+
+/** Every method is bound, so it can be passed on as a callback. */
+export interface Recorder {
+  /** The same object until something in it changes. */
+  getStatus(): RecorderStatus;
+  subscribeStatus(listener: () => void): Unsubscribe;
+  /** Null when no source runs. */
+  getFrame(): LiveFrame | null;
+  /** About 20 times a second, and null once when the source stops. A file gives no frames. */
+  subscribeFrames(listener: (frame: LiveFrame | null) => void): Unsubscribe;
+
+  /** A new mode ends the drive in progress. Other changes wait for its end. */
+  configure(settings: Partial<RecorderSettings>): void;
+  /** Safe to repeat. A demo or a file borrows the pipeline, and the phone comes back after it. */
+  startPhone(options: { motion: boolean }): void;
+  /** Ends and saves the phone's drive, and turns GPS and motion off. */
+  stopPhone(): void;
+  /** Plays the current mode's demo drive. */
+  startDemo(speed?: number): void;
+  setDemoSpeed(speed: number): void;
+  /** Resolves to the number of drives saved. Rejects with a plain message. */
+  openRecording(file: RecordingFile): Promise<number>;
+  /** Starts a lap, bike, drift or free drive by hand. */
+  startDrive(): void;
+  /** The Stop button: ends and saves the drive, and ends a demo or the opening of a file. */
+  stopDrive(): void;
+  calibrate(): void;
+  /** The present on the readings' clock. Null before the first reading. */
+  nowS(): number | null;
+  setGreenLight(timeS: number | null): void;
+  /** The adapter's latest values, or null when it is lost. They are saved with each sample. */
+  setEngineValues(values: EngineValues | null): void;
+}
