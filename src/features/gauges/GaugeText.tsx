@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import { fonts, tabularFigures } from '@/theme';
+
+import { lineHeightOf } from './textFit';
+
+interface Props extends TextProps {
+  /** With the system's text size already in it, as far as the gauge has room. */
+  size: number;
+  color: string;
+  /** Figures have no descenders, so they need no more height than their size. */
+  figures?: boolean;
+}
+
+export function GaugeText({ size, color, figures, style, ...rest }: Props): ReactElement {
+  return (
+    <Text
+      numberOfLines={1}
+      allowFontScaling={false}
+      {...rest}
+      style={[
+        tabularFigures,
+        {
+          color,
+          fontFamily: fonts.medium,
+          fontSize: size,
+          lineHeight: figures ? size : lineHeightOf(size),
+        },
+        style,
+      ]}
+    />
+  );
+}
