@@ -25,6 +25,4 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
 }));
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-
 require('react-native-reanimated').setUpTests();

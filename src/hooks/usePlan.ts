@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import type { Plan, ProFeature } from '@/lib/plan';
 import { selectPlan, selectRunsLeft } from '@/state/selectors';
-import type { StoredState } from '@/state/store';
+import type { RootState } from '@/state/store';
 
 import { useMonthStart } from './useMonthStart';
 
@@ -13,7 +13,7 @@ export const usePlan = (): Plan => useSelector(selectPlan);
 /** The free 0-60 times left this month. Null is unlimited. */
 export function useRunsLeft(): number | null {
   const monthStart = useMonthStart();
-  return useSelector((state: StoredState) => selectRunsLeft(state, monthStart));
+  return useSelector((state: RootState) => selectRunsLeft(state, monthStart));
 }
 
 export function useOpenPaywall(): (feature?: ProFeature) => void {

@@ -15,4 +15,5 @@ export interface Entitlement {
 export const NO_ENTITLEMENT: Entitlement = { pro: false, source: 'none', expiresAt: null };
 
 /** How the local store answers, so that each failure of a real one can be tried. */
-export type StoreOutcome = 'approve' | 'cancel' | 'unreachable' | 'refuse';
+export const STORE_OUTCOMES = ['approve', 'cancel', 'refuse', 'unreachable'] as const;
+export type StoreOutcome = (typeof STORE_OUTCOMES)[number];

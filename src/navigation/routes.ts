@@ -14,7 +14,7 @@ export type StackRoutes = {
   Onboarding: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Slip: { driveId: string };
-  Analysis: { driveId: string };
+  Analysis: { driveId: string; lapIndex?: number };
   Share: { driveId: string };
   /** Without an id, the form adds a vehicle. */
   VehicleEdit: { vehicleId?: string } | undefined;

@@ -8,14 +8,16 @@ import { settingsSchema, type Settings } from '@/lib/settings';
 import { entitlementSchema, entitlementSlice, type CachedEntitlement } from './entitlement';
 import { quotaSchema, quotaSlice } from './quota';
 import { settingsSlice } from './settings';
+import { storageHealthSlice, writeFailed } from './storageHealth';
 
-export interface StoredState {
+export interface RootState {
   settings: Settings;
   entitlement: CachedEntitlement;
   quota: z.infer<typeof quotaSchema>;
+  storageHealth: { writeFailed: boolean };
 }
 
-export type AppStore = EnhancedStore<StoredState>;
+export type AppStore = EnhancedStore<RootState>;
 
 /** Each slice has its own key, so that damage to one leaves the others alone. */
 function persisted<State extends object>(
@@ -37,13 +39,17 @@ function persisted<State extends object>(
   ) as unknown as Reducer<State>;
 }
 
-export const createStore = (onWriteFailed: () => void): AppStore =>
-  configureStore({
+export function createStore(): AppStore {
+  const onWriteFailed = (): void => void store.dispatch(writeFailed());
+  const store: AppStore = configureStore({
     reducer: {
       settings: persisted(settingsSlice, settingsSchema, onWriteFailed),
       entitlement: persisted(entitlementSlice, entitlementSchema, onWriteFailed),
       quota: persisted(quotaSlice, quotaSchema, onWriteFailed),
+      storageHealth: storageHealthSlice.reducer,
     },
     middleware: (defaults) =>
       defaults({ serializableCheck: { ignoredActions: [FLUSH, PERSIST, REGISTER, REHYDRATE] } }),
   });
+  return store;
+}

@@ -1,0 +1,22 @@
+import { useEffect } from 'react';
+
+import { useCompanions } from '@/hooks/useCompanions';
+import { useForgetDeletedVehicle } from '@/hooks/useForgetDeletedVehicle';
+import { useObdLink } from '@/hooks/useObdLink';
+import { removeTemporaryExports } from '@/services/sharing/temporaryExports';
+
+import type { Runtime } from './runtime';
+import { watchEntitlement } from './watchEntitlement';
+
+/** What goes on whichever screen is open. It starts once the stored state has loaded. */
+export function BackgroundWork({ runtime }: { runtime: Runtime }): null {
+  useObdLink();
+  useCompanions();
+  useForgetDeletedVehicle();
+  useEffect(() => {
+    // Files that can't be removed now are tried again at the next launch.
+    removeTemporaryExports().catch(() => {});
+    return watchEntitlement(runtime.store, runtime.billing, runtime.data.recorder);
+  }, [runtime]);
+  return null;
+}

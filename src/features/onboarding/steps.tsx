@@ -1,0 +1,94 @@
+import type { ReactElement } from 'react';
+
+import { Button, Screen, Text } from '@/components/ui';
+import { VehicleForm } from '@/features/garage/VehicleForm';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useRequestLiveActivity } from '@/hooks/useRequestLiveActivity';
+import { useChangeSettings } from '@/hooks/useSettings';
+
+import { PermissionPage } from './PermissionPage';
+import { SafetyGuidance } from './SafetyGuidance';
+
+interface StepProps {
+  /** "Step 1 of 4" */
+  progress: string;
+  onDone: () => void;
+}
+
+function SafetyStep({ progress, onDone }: StepProps): ReactElement {
+  const changeSettings = useChangeSettings();
+  const accept = (): void => {
+    changeSettings({ safetyAcceptedAt: Date.now() });
+    onDone();
+  };
+  return (
+    <Screen
+      title="Before you drive"
+      subtitle={progress}
+      footer={<Button label="I’ll measure only on closed grounds" onPress={accept} />}
+    >
+      <Text tone="secondary">
+        Time drag runs, braking and laps with only this phone’s GPS and motion sensors.
+      </Text>
+      <SafetyGuidance />
+    </Screen>
+  );
+}
+
+function LocationStep({ progress, onDone }: StepProps): ReactElement {
+  const { requestLocation } = usePermissions();
+  const requestLiveActivity = useRequestLiveActivity();
+  return (
+    <PermissionPage
+      title="Location"
+      progress={progress}
+      icon="navigate"
+      headline="GPS gives your speed, distance and route"
+      reason="Nothing can be timed without your precise location. During a drive it stays on with the screen locked, and live values show on the lock screen."
+      allowLabel="Allow location"
+      declineLabel="Not now"
+      ask={() => requestLocation().then(requestLiveActivity)}
+      onDone={onDone}
+    />
+  );
+}
+
+function MotionStep({ progress, onDone }: StepProps): ReactElement {
+  const { requestMotion } = usePermissions();
+  const changeSettings = useChangeSettings();
+  return (
+    <PermissionPage
+      title="Motion"
+      progress={progress}
+      icon="pulse"
+      headline="Motion sensors catch the moment you launch"
+      reason="They also give G-forces and lean angle. Without them, times come from GPS alone and are rougher."
+      allowLabel="Allow motion"
+      declineLabel="Use GPS only"
+      ask={requestMotion}
+      onDone={(allowed) => {
+        changeSettings({ motionAllowed: allowed });
+        onDone();
+      }}
+    />
+  );
+}
+
+function VehicleStep({ progress, onDone }: StepProps): ReactElement {
+  const changeSettings = useChangeSettings();
+  return (
+    <Screen title="Add your vehicle" subtitle={progress}>
+      <Text tone="secondary">The garage keeps the best times of each vehicle.</Text>
+      <VehicleForm
+        submitLabel="Add vehicle"
+        onSaved={({ id }) => {
+          changeSettings({ vehicleId: id });
+          onDone();
+        }}
+      />
+      <Button variant="plain" label="Skip for now" onPress={onDone} />
+    </Screen>
+  );
+}
+
+export const FIRST_LAUNCH_STEPS = [SafetyStep, LocationStep, MotionStep, VehicleStep];

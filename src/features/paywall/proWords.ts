@@ -1,0 +1,27 @@
+import type { IconName } from '@/components/ui';
+import { formatDate } from '@/helpers/formatTime';
+import type { Entitlement } from '@/lib/billing';
+import { FREE_DRIVES, FREE_RUNS_PER_MONTH, type ProFeature } from '@/lib/plan';
+
+/** Why the paywall opened. */
+export const LOCK_REASONS: Record<ProFeature, string> = {
+  zeroToSixty: `You’ve had this month’s ${FREE_RUNS_PER_MONTH} free 0–60 times. Later runs are saved, and Pro shows their times.`,
+  laps: 'Lap times, sectors and the live gap are part of Pro.',
+  history: `Your ${FREE_DRIVES} newest drives are free. Older ones are kept, and Pro opens them.`,
+  adapter: 'Connecting a real OBD2 adapter is part of Pro.',
+  designs: 'This cockpit design is part of Pro.',
+  templates: 'This share template is part of Pro.',
+  video: 'Exporting a clip is part of Pro.',
+};
+
+export const BENEFITS: readonly { icon: IconName; text: string }[] = [
+  { icon: 'stopwatch-outline', text: 'Unlimited 0–60 times' },
+  { icon: 'flag-outline', text: 'Lap timer with sectors and live gap' },
+  { icon: 'time-outline', text: 'Your whole history' },
+  { icon: 'hardware-chip-outline', text: 'Engine data from an OBD2 adapter' },
+  { icon: 'color-palette-outline', text: '16 cockpit designs in 4 schemes' },
+  { icon: 'share-outline', text: 'Every share template, and clips' },
+];
+
+export const describeEntitlement = ({ expiresAt }: Entitlement): string =>
+  expiresAt === null ? 'Lifetime plan' : `Yearly plan, until ${formatDate(expiresAt)}`;

@@ -1,0 +1,3 @@
+import { requestLiveActivityPermission } from '@/services/liveActivity/permission';
+
+export const useRequestLiveActivity = (): (() => Promise<unknown>) => requestLiveActivityPermission;
