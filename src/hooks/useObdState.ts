@@ -3,9 +3,9 @@ import { useSyncExternalStore } from 'react';
 import { obd } from '@/services/obd';
 import type { ObdState } from '@/services/obd/state';
 
-export type { EngineValues, ObdState, ObdStatus } from '@/services/obd/state';
+/** Renders again only when the selected value changes. */
+export const useObdValue = <Value>(select: (state: ObdState) => Value): Value =>
+  useSyncExternalStore(obd.subscribe, () => select(obd.getState()));
 
 /** Changes a few times a second while connected, so call it in a leaf component. */
-export function useObdState(): ObdState {
-  return useSyncExternalStore(obd.subscribe, obd.getState);
-}
+export const useObdState = (): ObdState => useObdValue((state) => state);

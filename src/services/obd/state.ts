@@ -40,6 +40,12 @@ export const OBD_OFF: ObdState = {
 
 export type BluetoothAccess = 'ready' | 'off' | 'denied' | 'unsupported';
 
+export const BLUETOOTH_PROBLEMS: Record<Exclude<BluetoothAccess, 'ready'>, string> = {
+  off: 'Bluetooth is off. Turn it on to reach the adapter.',
+  denied: 'Bluetooth isn’t allowed for this app. Allow it in the phone’s settings.',
+  unsupported: 'A Bluetooth adapter needs the app on a phone with Bluetooth LE.',
+};
+
 export interface NearbyDevice {
   id: string;
   name: string;

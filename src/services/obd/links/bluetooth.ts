@@ -3,7 +3,7 @@ import { BleManager } from 'react-native-ble-plx';
 
 import { UserFacingError } from '@/lib/errors';
 
-import type { BluetoothAccess, NearbyDevice } from '../state';
+import { BLUETOOTH_PROBLEMS, type BluetoothAccess, type NearbyDevice } from '../state';
 
 const SCAN_DURATION_MS = 10_000;
 const ANDROID_12 = 31;
@@ -13,12 +13,6 @@ const ACCESS_BY_STATE: Record<string, BluetoothAccess | undefined> = {
   PoweredOff: 'off',
   Unauthorized: 'denied',
   Unsupported: 'unsupported',
-};
-
-const PROBLEMS: Record<Exclude<BluetoothAccess, 'ready'>, string> = {
-  off: 'Bluetooth is off. Turn it on to reach the adapter.',
-  denied: 'Bluetooth isn’t allowed for this app. Allow it in the phone’s settings.',
-  unsupported: 'This device has no Bluetooth LE.',
 };
 
 let manager: BleManager | undefined;
@@ -59,7 +53,7 @@ export async function requestBluetooth(): Promise<BluetoothAccess> {
 
 export async function readyBleManager(): Promise<BleManager> {
   const access = await checkBluetooth();
-  if (access !== 'ready') throw new UserFacingError(PROBLEMS[access]);
+  if (access !== 'ready') throw new UserFacingError(BLUETOOTH_PROBLEMS[access]);
   return bleManager();
 }
 

@@ -1,4 +1,6 @@
-import type { EngineValues } from '@/hooks/useObdState';
+import type { EngineValues } from '@/services/obd/state';
+
+import { NO_VALUE } from './formatUnits';
 
 export interface EngineReadout {
   key: keyof EngineValues;
@@ -41,6 +43,6 @@ export function describeEngineValues(values: EngineValues, imperial: boolean): E
   ];
   return rows.map(([key, label, shortLabel, { unit, format }]) => {
     const value = values[key];
-    return { key, label, shortLabel, unit, text: value === null ? '–' : format(value) };
+    return { key, label, shortLabel, unit, text: value === null ? NO_VALUE : format(value) };
   });
 }

@@ -1,0 +1,1 @@
+export const requestLiveActivityPermission = (): Promise<void> => Promise.resolve();
