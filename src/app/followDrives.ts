@@ -43,32 +43,33 @@ export function followDrives(
   navigation: Navigation,
   isPro: () => boolean,
 ): Unsubscribe {
-  let { lastFinished } = recorder.getStatus();
-  let driveInCockpitId: string | null = null;
+  let status = recorder.getStatus();
+  let cockpitDue = false;
   let paywallDue = false;
 
   function onFrame(frame: LiveFrame | null): void {
     const speedMps = frame?.speedMps ?? 0;
-    const { drive } = recorder.getStatus();
-    if (drive && drive.id !== driveInCockpitId && speedMps > DRIVING_SPEED_MPS) {
-      driveInCockpitId = drive.id;
-      show(navigation);
-    }
-    if (paywallDue && speedMps < STOPPED_SPEED_MPS) {
+    if (speedMps < STOPPED_SPEED_MPS) {
+      // A brake run is recorded only from its entry speed, so moving off counts as a start too.
+      cockpitDue = true;
+      if (!paywallDue) return;
       paywallDue = false;
       if (!isPro()) navigation.navigate('Paywall', { feature: 'zeroToSixty' });
+    } else if (cockpitDue && speedMps > DRIVING_SPEED_MPS) {
+      cockpitDue = false;
+      show(navigation);
     }
   }
 
   function onStatus(): void {
-    const status = recorder.getStatus();
-    if (status.lastFinished === lastFinished) return;
-    lastFinished = status.lastFinished;
-    paywallDue = !!lastFinished?.withheld;
-    if (!lastFinished) return;
-    const nextDriveIsShown = status.drive?.id === driveInCockpitId;
-    if (!nextDriveIsShown || driveInCockpitId === lastFinished.id)
-      show(navigation, lastFinished.id);
+    const before = status;
+    status = recorder.getStatus();
+    const { drive, lastFinished } = status;
+    if (drive && drive.id !== before.drive?.id) cockpitDue = true;
+    if (!lastFinished || lastFinished === before.lastFinished) return;
+    show(navigation, lastFinished.id);
+    cockpitDue = drive !== null && drive.id !== lastFinished.id;
+    paywallDue = lastFinished.withheld;
     onFrame(recorder.getFrame());
   }
 
