@@ -1,0 +1,15 @@
+export { makeCourse, type RaceCourse } from './courses/course';
+export type { CourseKind } from './courses/layouts';
+export { simulateLaps, type Incident, type Session } from './courses/session';
+export { demoDrive, demoSimulation } from './demo';
+export type { Step } from './driving/Chassis';
+export * from './driving/moving';
+export * from './driving/parked';
+export * from './driving/scripts';
+export * from './faults';
+export { Random } from './Random';
+export { MOUNTS, randomMount, type Mount } from './sensors/mounts';
+export type { PhoneName } from './sensors/phones';
+export { simulate, type Conditions, type Scenario, type Simulation } from './Simulation';
+export type { Truth } from './truth/Truth';
+export { VEHICLES, type VehicleName } from './vehicles';
