@@ -84,7 +84,9 @@ export const COCKPIT_SCHEMES: readonly CockpitScheme[] = [NAVY, DAYLIGHT, EMBER,
 
 export const START_LIGHTS = {
   housing: NAVY.panel,
-  off: NAVY.track,
+  amberOff: '#3A3836',
+  greenOff: '#1B3D40',
+  redOff: '#3D2838',
   amber: '#FFB020',
   green: '#19D98F',
   red: '#FF4D45',

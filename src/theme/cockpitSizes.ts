@@ -23,20 +23,25 @@ export const GAUGE = {
   opacity: { area: 0.16, outline: 0.7, cloud: 0.6, trail: [0.95, 0.65, 0.4, 0.2] },
 } as const;
 
+export interface PanelMetrics {
+  padding: number;
+  gap: number;
+  headline: number;
+  detail: number;
+  strip: number;
+}
+
 export const COCKPIT = {
-  /** A panel with less height than this gets the smaller headline and tighter padding. */
-  compactBelowHeight: 460,
-  /** A panel with less width than this does too. */
-  compactBelowWidth: 340,
-  regular: { padding: 20, gap: 12, headline: 34, detail: 14, badge: 14, strip: 40 },
-  compact: { padding: 12, gap: 6, headline: 22, detail: 12, badge: 12, strip: 32 },
+  /** A window with less height than this gets the smaller headline and tighter padding. */
+  compactBelowHeight: 700,
+  regular: { padding: 20, gap: 12, headline: 34, detail: 14, strip: 40 },
+  compact: { padding: 12, gap: 6, headline: 22, detail: 12, strip: 32 },
+  twoLineHeaderFromWidth: 520,
   /** The panel's own text grows with the system's up to this, and the gauges keep the rest. */
   maxFontScale: 1.5,
-  cornerRadius: 24,
-  stateDot: 12,
+  dotOfHeadline: 0.45,
   signalBar: { width: 4, step: 4, gap: 2, radius: 1 },
-  progressHeight: 4,
-  deck: { sideWidth: 200, maxWidth: 640, maxFontScale: 1.25, icon: 22 },
-  light: { max: 64, ofHeight: 0.11 },
-  preview: { width: 350, height: 440, minCardWidth: 140 },
+  deck: { sideWidth: 204, toolWidth: 56, wideToolWidth: 104, maxFontScale: 1.25, icon: 22 },
+  light: { max: 64, ofWindow: 0.085 },
+  preview: { width: 340, height: 400, padding: 16, minCardWidth: 132, maxColumns: 4 },
 } as const;

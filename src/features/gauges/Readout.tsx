@@ -1,11 +1,10 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { LiveFrame } from '@/engine/frames';
 import { NO_VALUE } from '@/helpers/formatUnits';
 import { GAUGE } from '@/theme/cockpitSizes';
 
-import type { Figure } from './channels';
+import type { Figure, FigureSource } from './channels';
 import { useGaugeSetup } from './GaugeContext';
 import { GaugeText } from './GaugeText';
 import type { Box } from './geometry';
@@ -14,19 +13,20 @@ import { useLive } from './useLive';
 
 interface Props {
   box: Box;
-  read: (frame: LiveFrame) => Figure;
+  read: FigureSource;
   look: ReadoutLook;
   /** Names the value for tests. */
   name: string;
 }
 
-export const spokenFigure = ({ label, value, unit }: Figure): string =>
+const spokenFigure = ({ label, value, unit }: Figure): string =>
   `${label}: ${value === NO_VALUE ? 'no value' : `${value} ${unit}`.trim()}`;
 
 /** A labelled number, as large as its box allows. It alone re-renders when its text changes. */
 export const Readout = memo(function Readout({ box, read, look, name }: Props): ReactElement {
-  const { scheme, fontScale } = useGaugeSetup();
-  const figure = useLive(read);
+  const setup = useGaugeSetup();
+  const { scheme, fontScale } = setup;
+  const figure = useLive((frame) => read(frame, setup));
   const { padding, labelSize, valueSize, unitSize } = fitReadout(figure, box, look, fontScale);
   return (
     <View

@@ -25,6 +25,8 @@ export interface Figure {
   widest: string;
 }
 
+export type FigureSource = (frame: LiveFrame, setup: DriveSetup) => Figure;
+
 export type ChannelName = 'speed' | 'longG' | 'latG' | 'totalG' | 'lean';
 
 /** A quantity that a bar, dial, tape or trace can show. */

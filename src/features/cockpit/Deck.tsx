@@ -1,0 +1,89 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { ReactionSheet } from '@/features/reaction/ReactionSheet';
+import { useOpenRecording, useRecorderStatus } from '@/hooks/useRecorder';
+import { messageOf } from '@/lib/errors';
+import { sizes, spacing } from '@/theme';
+import { COCKPIT } from '@/theme/cockpitSizes';
+
+import { EntrySpeedSheet, MoreSheet, VehicleSheet } from './DeckSheets';
+import { DemoTools, SetupTools, StopTool, type SheetName } from './DeckTools';
+import { ModeChips } from './ModeChips';
+import { Tool } from './Tool';
+
+const NO_DRIVE_FOUND = 'This recording holds no drive to time. It may be for another mode.';
+
+/** The cockpit's controls. While something runs, they give way to the one that ends it. */
+export function Deck({ landscape }: { landscape: boolean }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const activity = useRecorderStatus(({ source, drive, importProgress }) =>
+    importProgress !== null ? 'file' : source === 'demo' ? 'demo' : drive ? 'drive' : null,
+  );
+  const [sheet, setSheet] = useState<SheetName | null>(null);
+  const [problem, setProblem] = useState<string | null>(null);
+  const close = useCallback(() => {
+    setSheet(null);
+    setProblem(null);
+  }, []);
+  if (sheet !== null && (!isFocused || activity === 'file')) close();
+
+  // The sheet stays open under the picker, since iOS shows no picker while a sheet is closing.
+  const opening = useOpenRecording();
+  const report = (message: string): void => {
+    setProblem(message);
+    setSheet('more');
+  };
+  const openRecording = (): void =>
+    opening.mutate(undefined, {
+      onSuccess: (drivesSaved) => drivesSaved === 0 && report(NO_DRIVE_FOUND),
+      onError: (error) => report(messageOf(error)),
+    });
+
+  const beside = {
+    width: COCKPIT.deck.sideWidth + insets.right,
+    paddingTop: insets.top,
+    paddingRight: insets.right + spacing.sm,
+  };
+  return (
+    <View style={[styles.deck, landscape ? [styles.beside, beside] : styles.below]}>
+      <ModeChips perRow={landscape ? 3 : 6} frozen={activity !== null} />
+      <View style={[styles.tools, landscape && styles.wrapped]}>
+        {activity === null && <SetupTools onOpen={setSheet} />}
+        {activity === 'demo' && <DemoTools />}
+        {activity === 'drive' && <StopTool label="Stop" />}
+        {activity === 'file' && <StopTool label="Cancel" onStop={opening.reset} />}
+        {activity !== 'file' && (
+          <Tool icon="ellipsis-horizontal" label="More" onPress={() => setSheet('more')} />
+        )}
+      </View>
+      {sheet === 'vehicle' && <VehicleSheet onClose={close} />}
+      {sheet === 'entrySpeed' && <EntrySpeedSheet onClose={close} />}
+      {sheet === 'reaction' && <ReactionSheet onClose={close} />}
+      {sheet === 'more' && (
+        <MoreSheet
+          onClose={close}
+          onOpenRecording={activity === null ? openRecording : null}
+          problem={problem}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  deck: { gap: spacing.sm },
+  below: {
+    width: '100%',
+    maxWidth: sizes.pageWidth,
+    alignSelf: 'center',
+    padding: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  beside: { justifyContent: 'center', paddingLeft: spacing.sm },
+  tools: { flexDirection: 'row' },
+  wrapped: { flexWrap: 'wrap', rowGap: spacing.xs },
+});

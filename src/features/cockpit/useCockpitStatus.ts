@@ -1,0 +1,55 @@
+import { useMemo } from 'react';
+
+import type { DriveSetup } from '@/features/gauges/GaugeContext';
+import { formatSpeed } from '@/helpers/formatUnits';
+import { usePermissions } from '@/hooks/usePermissions';
+import { useRecorderStatus } from '@/hooks/useRecorder';
+import { useSetting } from '@/hooks/useSettings';
+import { useVehicles } from '@/hooks/useVehicles';
+import type { Vehicle, VehicleType } from '@/lib/model';
+
+import type { CockpitFacts } from './headline';
+
+export function useChosenVehicle(): Vehicle | null {
+  const vehicleId = useSetting('vehicleId');
+  return useVehicles().data?.find(({ id }) => id === vehicleId) ?? null;
+}
+
+/** What the gauges need. It changes when a drive starts or ends, never with a frame. */
+export function useDriveSetup(): DriveSetup {
+  const mode = useSetting('mode');
+  const units = useSetting('units');
+  const entrySpeedMps = useSetting('entrySpeedMps');
+  const drive = useRecorderStatus((status) => status.drive);
+  const lastFinished = useRecorderStatus((status) => status.lastFinished);
+  const isDemo = useRecorderStatus(({ source }) => source === 'demo');
+  const chosenType = useChosenVehicle()?.type;
+  const vehicleType: VehicleType =
+    (isDemo ? undefined : chosenType) ?? (mode === 'bike' ? 'motorcycle' : 'car');
+  return useMemo(() => {
+    const last = drive === null && lastFinished?.mode === mode ? lastFinished : null;
+    return {
+      mode,
+      units,
+      vehicleType,
+      entrySpeedMps,
+      driveStartS: drive?.startS ?? null,
+      lastMeasurements: last?.measurements ?? [],
+      timesHidden: (drive ?? last)?.withheld ?? false,
+    };
+  }, [mode, units, vehicleType, entrySpeedMps, drive, lastFinished]);
+}
+
+export function useCockpitFacts(setup: DriveSetup): CockpitFacts {
+  const { location } = usePermissions();
+  const isBorrowed = useRecorderStatus(({ source }) => source === 'demo' || source === 'file');
+  return {
+    mode: setup.mode,
+    entrySpeed: formatSpeed(setup.entrySpeedMps, setup.units.speed),
+    timesHidden: setup.timesHidden,
+    locationBlocked: !isBorrowed && location !== 'granted' && location !== 'unknown',
+    gpsFailed: useRecorderStatus(({ sourceError }) => sourceError !== null),
+    saveFailed: useRecorderStatus(({ saveError }) => saveError !== null),
+    openingFile: useRecorderStatus(({ importProgress }) => importProgress !== null),
+  };
+}

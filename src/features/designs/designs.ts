@@ -1,0 +1,206 @@
+import type { BarLook } from '@/features/gauges/Bar';
+import type { ChannelName } from '@/features/gauges/channels';
+import type { DialLook } from '@/features/gauges/dialGeometry';
+import { MODE_SLOTS, type ModeSlot } from '@/features/gauges/modeFigures';
+import type { ReadoutLook } from '@/features/gauges/readoutFit';
+import type { MeterLook } from '@/features/gmeter/MeterFace';
+
+import type { Cell, Design } from './layout';
+
+type Weighted = Cell | [weight: number, cell: Cell];
+
+const weigh = (entry: Weighted): Cell =>
+  Array.isArray(entry) ? { ...entry[1], weight: entry[0] } : entry;
+const row = (...cells: Weighted[]): Cell => ({ kind: 'row', cells: cells.map(weigh) });
+const column = (...cells: Weighted[]): Cell => ({ kind: 'column', cells: cells.map(weigh) });
+
+const number = (source: ChannelName, look: ReadoutLook): Cell => ({ kind: 'number', source, look });
+const slot = (name: ModeSlot, look: ReadoutLook): Cell => ({ kind: 'slot', slot: name, look });
+const slots = (look: ReadoutLook): Cell[] => MODE_SLOTS.map((name) => slot(name, look));
+const dial = (source: ChannelName, look: DialLook): Cell => ({ kind: 'dial', source, look });
+const bar = (source: ChannelName, look: BarLook): Cell => ({ kind: 'bar', source, look });
+const trace = (source: ChannelName): Cell => ({ kind: 'trace', source });
+const meter = (look: MeterLook, withNumbers = true): Cell => ({ kind: 'meter', look, withNumbers });
+
+const speed = number('speed', 'plain');
+const tape: Cell = { kind: 'tape', source: 'speed' };
+const modeGauge: Cell = { kind: 'modeGauge' };
+const tiles = row(...slots('tile'));
+const stackedTiles = column(...slots('tile'));
+const bareSlots = row(...slots('plain'));
+
+/** Settings store the id, so an id never changes. The first design is the free one. */
+export const DESIGNS: readonly Design[] = [
+  {
+    id: 'standard',
+    name: 'Standard',
+    tall: column([2, row(speed, modeGauge)], [4.2, meter('rings')], [1.1, tiles]),
+    wide: row([1.3, column([2.2, row(speed, modeGauge)], tiles)], meter('rings')),
+  },
+  {
+    id: 'big-speed',
+    name: 'Big speed',
+    tall: column([5, speed], [2, modeGauge], [1.2, tiles]),
+    wide: row([2.6, speed], [1.4, modeGauge], stackedTiles),
+  },
+  {
+    id: 'classic',
+    name: 'Classic dial',
+    tall: column([5, dial('speed', 'needle')], [1.8, modeGauge], [1.1, tiles]),
+    wide: row([1.4, dial('speed', 'needle')], column([1.8, modeGauge], ...slots('row'))),
+  },
+  {
+    id: 'arc',
+    name: 'Arc',
+    tall: column(
+      [4, dial('speed', 'arc')],
+      [1.5, row(bar('longG', 'headed'), bar('totalG', 'headed'), [1.3, modeGauge])],
+      [1.2, bareSlots],
+    ),
+    wide: row(
+      column(bar('longG', 'headed'), modeGauge, bar('totalG', 'headed')),
+      [2, dial('speed', 'arc')],
+      column(...slots('plain')),
+    ),
+  },
+  {
+    id: 'twin',
+    name: 'Twin',
+    tall: row(
+      [2, column(dial('speed', 'needle'), meter('disc', false))],
+      column(...slots('tile'), modeGauge),
+    ),
+    wide: column(
+      [3.2, row(dial('speed', 'needle'), modeGauge, meter('disc', false))],
+      row(...slots('row')),
+    ),
+  },
+  {
+    id: 'g-force',
+    name: 'G-force',
+    tall: column(
+      [5, meter('disc')],
+      [2, row(row(speed, modeGauge), [0.8, column(...slots('line'))])],
+    ),
+    wide: row(column(speed, modeGauge), [2.2, meter('disc')], column(...slots('plain'))),
+  },
+  {
+    id: 'lap-first',
+    name: 'Lap first',
+    tall: column(
+      [2.2, slot('first', 'plain')],
+      [2, slot('second', 'tile')],
+      [1.3, row(slot('third', 'tile'), number('speed', 'tile'), modeGauge)],
+    ),
+    wide: column(
+      [2, row([1.2, slot('first', 'plain')], slot('second', 'tile'))],
+      row(slot('third', 'tile'), number('speed', 'tile'), modeGauge),
+    ),
+  },
+  {
+    id: 'head-up',
+    name: 'Head-up',
+    mirrored: true,
+    tall: column(
+      [3, speed],
+      [1.6, row(slot('first', 'plain'), modeGauge)],
+      [1.1, row(slot('second', 'plain'), slot('third', 'plain'))],
+    ),
+    wide: row([1.8, speed], modeGauge, column(...slots('plain'))),
+  },
+  {
+    id: 'bars',
+    name: 'Bars',
+    tall: column(
+      [2.2, row(bar('speed', 'headed'), modeGauge)],
+      bar('longG', 'level'),
+      bar('latG', 'level'),
+      bareSlots,
+    ),
+    wide: column(
+      [
+        2.4,
+        row(bar('speed', 'headed'), modeGauge, column(bar('longG', 'level'), bar('latG', 'level'))),
+      ],
+      bareSlots,
+    ),
+  },
+  {
+    id: 'columns',
+    name: 'Columns',
+    tall: column(
+      [5, row(bar('longG', 'upright'), [1.5, bar('speed', 'upright')], bar('totalG', 'upright'))],
+      [1.8, modeGauge],
+      [1.1, tiles],
+    ),
+    wide: row(bar('longG', 'upright'), [1.3, bar('speed', 'upright')], bar('totalG', 'upright'), [
+      2.2,
+      column([1.8, modeGauge], ...slots('row')),
+    ]),
+  },
+  {
+    id: 'aviator',
+    name: 'Aviator',
+    tall: row(tape, [
+      1.25,
+      column([2.4, meter('rings', false)], [1.3, modeGauge], ...slots('plain')),
+    ]),
+    wide: row(tape, [1.6, meter('rings')], [1.3, column([1.8, modeGauge], ...slots('line'))]),
+  },
+  {
+    id: 'trace',
+    name: 'Trace',
+    tall: column([5, trace('speed')], [1.8, modeGauge], [1.1, tiles]),
+    wide: column([2.4, trace('speed')], [1.1, row(...slots('tile'), modeGauge)]),
+  },
+  {
+    id: 'telemetry',
+    name: 'Telemetry',
+    tall: column(trace('speed'), trace('longG'), trace('latG'), [
+      0.7,
+      row(...slots('plain'), [1.2, modeGauge]),
+    ]),
+    wide: row(
+      [2.4, column(trace('speed'), trace('longG'), trace('latG'))],
+      column(...slots('plain')),
+      modeGauge,
+    ),
+  },
+  {
+    id: 'grid',
+    name: 'Grid',
+    tall: column(
+      [1.5, row(number('speed', 'tile'), modeGauge)],
+      row(slot('first', 'tile'), slot('second', 'tile')),
+      row(slot('third', 'tile'), number('totalG', 'tile')),
+      row(number('longG', 'tile'), number('latG', 'tile')),
+    ),
+    wide: column(
+      row(number('speed', 'tile'), modeGauge, number('longG', 'tile'), number('latG', 'tile')),
+      tiles,
+    ),
+  },
+  {
+    id: 'pit-board',
+    name: 'Pit board',
+    tall: column(...slots('row'), number('speed', 'row'), [1.3, modeGauge]),
+    wide: row([1.7, column(...slots('row'))], column(speed, modeGauge)),
+  },
+  {
+    id: 'cluster',
+    name: 'Cluster',
+    tall: column(
+      [2.8, dial('speed', 'sweep')],
+      [2.2, row(dial('longG', 'arc'), modeGauge, dial('latG', 'arc'))],
+      [1.1, tiles],
+    ),
+    wide: column(
+      [2.4, row(dial('longG', 'arc'), [1.9, dial('speed', 'sweep')], dial('latG', 'arc'))],
+      [1.1, row(...slots('tile'), modeGauge)],
+    ),
+  },
+];
+
+/** A stored id that this release does not know reads as the first design. */
+export const designById = (id: string): Design =>
+  DESIGNS.find((design) => design.id === id) ?? DESIGNS[0];
