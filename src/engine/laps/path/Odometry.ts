@@ -1,0 +1,98 @@
+import type { VehicleState } from '../../frames';
+import { wrapAngle } from '../../math/scalar';
+import type { Fix } from '../../readings';
+import { GRAVITY_MPS2, RAD_PER_DEG } from '../../units';
+import { distanceBetween, type Position } from '../geometry';
+import { FIXES, ODOMETRY } from '../tuning';
+import { Signal } from './Signal';
+
+export interface TimedPosition extends Position {
+  timeS: number;
+}
+
+/** The travel between two instants, and the velocity at the second. */
+export interface Travel extends Position {
+  alongErrorM: number;
+  acrossErrorM: number;
+  eastMps: number;
+  northMps: number;
+  velocityErrorMps: number;
+}
+
+const unwrapped = (angleRad: number, nearRad: number): number =>
+  nearRad + wrapAngle(angleRad - nearRad);
+
+/** Dead reckoning, which owes nothing to the positions while the receiver reports its velocity. */
+export class Odometry {
+  readonly speed = new Signal(ODOMETRY.speed, ODOMETRY.chordSpeedNoiseMps);
+  readonly course = new Signal(ODOMETRY.course, ODOMETRY.chordCourseNoiseRad);
+  private lastFix: Fix | null = null;
+  private chordStart: TimedPosition | null = null;
+
+  /** Takes a fix's speed and heading, unless they are stale copies or impossible. */
+  addVelocity(fix: Fix): void {
+    const { timeS, speedMps, headingDeg } = fix;
+    const speeds = this.speed.reported;
+    const isMoving = speedMps === null || speedMps > FIXES.movingMps;
+    if (speedMps !== null && !(isMoving && speedMps === this.lastFix?.speedMps)) {
+      const reachMps = FIXES.movingMps + FIXES.maxAccelMps2 * (timeS - speeds.lastTimeS);
+      if (Math.abs(speedMps - speeds.lastValue) < reachMps) this.speed.report(timeS, speedMps);
+    }
+    if (headingDeg !== null && isMoving && headingDeg !== this.lastFix?.headingDeg) {
+      this.course.report(
+        timeS,
+        unwrapped(headingDeg * RAD_PER_DEG, this.course.reported.lastValue),
+      );
+    }
+    this.lastFix = fix;
+  }
+
+  addPosition(position: TimedPosition): void {
+    const start = (this.chordStart ??= position);
+    const spanS = position.timeS - start.timeS;
+    if (spanS < ODOMETRY.chordS) return;
+    const middleS = start.timeS + spanS / 2;
+    const courses = this.course.fromPositions;
+    const courseRad = Math.atan2(position.eastM - start.eastM, position.northM - start.northM);
+    this.speed.fromPositions.add(middleS, distanceBetween(start, position) / spanS);
+    courses.add(middleS, unwrapped(courseRad, courses.lastValue));
+    this.chordStart = position;
+  }
+
+  addState({ timeS, speedMps, longG, latG, usesMotion }: VehicleState): void {
+    if (!usesMotion || longG === null || latG === null) return;
+    this.speed.addRate(timeS, longG * GRAVITY_MPS2);
+    this.course.addRate(timeS, (latG * GRAVITY_MPS2) / Math.max(FIXES.movingMps, speedMps));
+  }
+
+  travel(fromS: number, toS: number): Travel {
+    const speed = this.speed.bestBetween(fromS, toS);
+    const course = this.course.bestBetween(fromS, toS);
+    const spanS = toS - fromS;
+    const steps = 2 * Math.max(1, Math.round(spanS / ODOMETRY.stepS / 2));
+    let [eastM, northM, eastMps, northMps, speedMps, lengthM] = [0, 0, 0, 0, 0, 0];
+    for (let i = 0; i <= steps; i++) {
+      const timeS = fromS + (spanS * i) / steps;
+      const simpsonS = ((i === 0 || i === steps ? 1 : i % 2 ? 4 : 2) * spanS) / steps / 3;
+      const courseRad = course.valueAt(timeS);
+      speedMps = Math.max(0, speed.valueAt(timeS));
+      eastMps = speedMps * Math.sin(courseRad);
+      northMps = speedMps * Math.cos(courseRad);
+      eastM += simpsonS * eastMps;
+      northM += simpsonS * northMps;
+      lengthM += simpsonS * speedMps;
+    }
+    const middleS = fromS + spanS / 2;
+    const speedErrorM = spanS * Math.min(FIXES.maxAccelMps2, speed.errorAt(middleS));
+    const courseErrorRad = Math.min(Math.PI / 2, course.errorAt(middleS));
+    return {
+      eastM,
+      northM,
+      alongErrorM: speedErrorM + (lengthM * courseErrorRad ** 2) / 2,
+      acrossErrorM: (lengthM + speedErrorM) * courseErrorRad,
+      eastMps,
+      northMps,
+      velocityErrorMps: speed.errorAt(toS),
+    };
+  }
+}

@@ -1,0 +1,107 @@
+import { aheadOf, poseAlong, type Pose } from '../geometry';
+import { LAPS, PATH } from '../tuning';
+import type { TimedPosition } from './Odometry';
+import { indexAt } from './Series';
+
+/** The path at one fix. Later fixes revise it in place. */
+export interface Knot extends TimedPosition {
+  eastMps: number;
+  northMps: number;
+  velocityErrorMps: number;
+  /** False when the fix was wild or of poor accuracy. */
+  isSound: boolean;
+}
+
+export interface PathPoint extends Pose {
+  timeS: number;
+  speedMps: number;
+  /** In a dropout, where the path is only a straight line. */
+  isBlind: boolean;
+}
+
+const NEWTON_STEPS = 6;
+const NEWTON_TOLERANCE_S = 0.002;
+
+/** Where the vehicle was at any time of the drive. */
+export class Path {
+  readonly knots: Knot[] = [];
+  private readonly times: number[] = [];
+
+  get endS(): number {
+    return this.times[this.times.length - 1] ?? -Infinity;
+  }
+
+  add(knot: Knot): void {
+    this.knots.push(knot);
+    this.times.push(knot.timeS);
+  }
+
+  indexAt(timeS: number): number {
+    return indexAt(this.times, timeS);
+  }
+
+  /** A cubic through the positions and velocities on either side. Needs two knots. */
+  at(timeS: number): PathPoint {
+    const i = Math.min(this.indexAt(timeS), this.knots.length - 2);
+    const from = this.knots[i];
+    const to = this.knots[i + 1];
+    const spanS = to.timeS - from.timeS;
+    const isBlind = spanS > PATH.blindGapS;
+    const u = (timeS - from.timeS) / spanS;
+    const chordEast = (to.eastM - from.eastM) / spanS;
+    const chordNorth = (to.northM - from.northM) / spanS;
+    const curved = isBlind || u < 0 || u > 1 ? 0 : 1;
+    const fromEast = curved * (from.eastMps - chordEast);
+    const fromNorth = curved * (from.northMps - chordNorth);
+    const toEast = curved * (to.eastMps - chordEast);
+    const toNorth = curved * (to.northMps - chordNorth);
+    const fromWeight = u * (1 - u) * (1 - u);
+    const toWeight = u * u * (u - 1);
+    const fromRate = (1 - u) * (1 - 3 * u);
+    const toRate = u * (3 * u - 2);
+    const eastMps = chordEast + fromRate * fromEast + toRate * toEast;
+    const northMps = chordNorth + fromRate * fromNorth + toRate * toNorth;
+    const speedMps = Math.sqrt(eastMps * eastMps + northMps * northMps);
+    return {
+      timeS,
+      eastM: from.eastM + spanS * (u * chordEast + fromWeight * fromEast + toWeight * toEast),
+      northM: from.northM + spanS * (u * chordNorth + fromWeight * fromNorth + toWeight * toNorth),
+      towardEast: speedMps > 0 ? eastMps / speedMps : 0,
+      towardNorth: speedMps > 0 ? northMps / speedMps : 1,
+      speedMps,
+      isBlind,
+    };
+  }
+
+  /** When the path crossed `line` forwards close to `nearS`, or `nearS` if it did not. */
+  crossingNear(line: Pose, nearS: number): number {
+    let timeS = nearS;
+    for (let step = 0; step < NEWTON_STEPS; step++) {
+      const point = this.at(timeS);
+      const closingMps =
+        point.speedMps *
+        (point.towardEast * line.towardEast + point.towardNorth * line.towardNorth);
+      const changeS = -aheadOf(line, point) / closingMps;
+      timeS += changeS;
+      if (point.isBlind || !(closingMps > 0) || Math.abs(timeS - nearS) > LAPS.retimeReachS) break;
+      if (Math.abs(changeS) < NEWTON_TOLERANCE_S) return timeS;
+    }
+    return nearS;
+  }
+
+  /** The longest wait between sound fixes that touches the stretch from `fromS` to `toS`. */
+  longestGapS(fromS: number, toS: number): number {
+    const { knots } = this;
+    let i = this.indexAt(fromS);
+    while (i > 0 && !knots[i].isSound) i--;
+    let soundS = knots[i].timeS;
+    let longestS = 0;
+    for (i++; i < knots.length && soundS <= toS; i++) {
+      longestS = Math.max(longestS, knots[i].timeS - soundS);
+      if (knots[i].isSound) soundS = knots[i].timeS;
+    }
+    return longestS;
+  }
+}
+
+export const poseOf = (knot: Knot): Pose => poseAlong(knot, knot.eastMps, knot.northMps);

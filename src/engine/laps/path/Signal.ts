@@ -1,0 +1,82 @@
+import { ODOMETRY } from '../tuning';
+import { Series } from './Series';
+
+export interface Curve {
+  valueAt(timeS: number): number;
+  errorAt(timeS: number): number;
+}
+
+interface SignalTuning {
+  noise: number;
+  unseenRate: number;
+  unseenRateWithMotion: number;
+}
+
+/**
+ * Speed or course over true time, from whichever source is best at that moment: the receiver's
+ * reports, those reports with motion readings filling in between, or the positions alone.
+ */
+export class Signal {
+  /** On the fixes' time stamps, which trail the truth by `lagS`. */
+  readonly reported: Series;
+  readonly fromPositions: Series;
+  lagS = 0;
+
+  private readonly motionSum = new Series(0, 0);
+  /** What the reports add to `motionSum`. Good motion readings leave it nearly straight. */
+  private readonly unexplained: Series;
+  private motionSinceS = Infinity;
+  private lastRate = 0;
+  private reportedBend = 0;
+  private unexplainedBend = 0;
+
+  private readonly plain: Curve = {
+    valueAt: (timeS) => this.reported.valueAt(timeS + this.lagS),
+    errorAt: (timeS) => this.reported.errorAt(timeS + this.lagS),
+  };
+
+  private readonly aided: Curve = {
+    valueAt: (timeS) => this.unexplained.valueAt(timeS + this.lagS) + this.motionSum.valueAt(timeS),
+    errorAt: (timeS) => this.unexplained.errorAt(timeS + this.lagS),
+  };
+
+  constructor(tuning: SignalTuning, positionNoise: number) {
+    this.reported = new Series(tuning.noise, tuning.unseenRate);
+    this.unexplained = new Series(tuning.noise, tuning.unseenRateWithMotion);
+    this.fromPositions = new Series(positionNoise, tuning.unseenRate);
+  }
+
+  report(timeS: number, value: number): void {
+    const weight = Math.min(1, (timeS - this.reported.lastTimeS) / ODOMETRY.motionTrustS);
+    this.reported.add(timeS, value);
+    this.unexplained.add(timeS, value - this.motionSum.valueAt(timeS - this.lagS));
+    this.reportedBend += weight * (this.reported.lastBend - this.reportedBend);
+    this.unexplainedBend += weight * (this.unexplained.lastBend - this.unexplainedBend);
+  }
+
+  /** The rate of change that the motion readings show. */
+  addRate(timeS: number, rate: number): void {
+    const stepS = timeS - this.motionSum.lastTimeS;
+    const isUnbroken = stepS <= ODOMETRY.motionStaleS;
+    if (!isUnbroken) this.motionSinceS = timeS;
+    const change = isUnbroken ? (stepS * (rate + this.lastRate)) / 2 : 0;
+    this.motionSum.add(timeS, this.motionSum.lastValue + change);
+    this.lastRate = rate;
+  }
+
+  bestBetween(fromS: number, toS: number): Curve {
+    const middleS = (fromS + toS) / 2;
+    const curve = this.motionHelps(fromS, toS) ? this.aided : this.plain;
+    return this.fromPositions.errorAt(middleS) < curve.errorAt(middleS)
+      ? this.fromPositions
+      : curve;
+  }
+
+  private motionHelps(fromS: number, toS: number): boolean {
+    return (
+      this.unexplainedBend < ODOMETRY.motionTrustShare * this.reportedBend &&
+      this.motionSinceS < fromS - ODOMETRY.motionTrustS &&
+      this.motionSum.lastTimeS > toS - ODOMETRY.motionStaleS
+    );
+  }
+}

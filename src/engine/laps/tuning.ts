@@ -1,0 +1,175 @@
+import { RAD_PER_DEG } from '../units';
+
+/** Which fixes are believed. */
+export const FIXES = {
+  /** Beyond this stated accuracy a crossing is out by half a second or more. */
+  goodAccuracyM: 10,
+  /** What a phone states under an open sky. Position noise grows in step beyond it. */
+  usualAccuracyM: 5,
+  /** More than any tyre gives, so a fix that implies it is wild. */
+  maxAccelMps2: 30,
+  /** Slack on that test, for noise and for time stamps that jitter. */
+  wildMarginM: 8,
+  /** Fixes that disagree with the path for this long are right, and the path starts again. */
+  maxRefusalS: 3.5,
+  /** A receiver's heading means nothing below this, and a repeated value is a real one. */
+  movingMps: 1.5,
+  /** A flat plane's scale is 0.5% out at this range, so the search starts again on a new one. */
+  planeRangeM: 30_000,
+} as const;
+
+/** Dead reckoning from the receiver's speed and heading. */
+export const ODOMETRY = {
+  /** Covers the latest batch of fixes that a phone delivers. */
+  historyS: 90,
+  /** Short enough for Simpson's rule to follow a hairpin. */
+  stepS: 0.25,
+  /** Interpolation error as a share of how sharply the samples round it bend. */
+  bendShare: 0.08,
+  /** Motion readings are used only while they leave at most this share of GPS's bends. */
+  motionTrustShare: 0.6,
+  /** That share is averaged over about this long: a few corners. */
+  motionTrustS: 8,
+  /** Motion readings older than this have stopped. */
+  motionStaleS: 0.3,
+  /**
+   * For speed (m/s) and course (rad): the receiver's noise, and the change per second that can go
+   * unseen without motion readings and with them.
+   */
+  speed: { noise: 0.08, unseenRate: 5, unseenRateWithMotion: 0.5 },
+  course: { noise: 0.004, unseenRate: 0.4, unseenRateWithMotion: 0.04 },
+  /** The noise of a speed or course that is worked out from two positions a second apart. */
+  chordSpeedNoiseMps: 1.5,
+  chordCourseNoiseRad: 0.1,
+  /** Positions nearer in time than this give a speed that is mostly noise. */
+  chordS: 0.8,
+} as const;
+
+/** Learning the receiver's lag and noise. */
+export const RECEIVER = {
+  /** The lags tried. Phones trail by 0.1 to 1.7 s, and loggers by about nothing. */
+  minLagS: -0.3,
+  maxLagS: 2.1,
+  lagStepS: 0.1,
+  /** A mismatch beyond this is a fault and says no more about the lag. */
+  maxMismatchM: 6,
+  /** Below this the direction between two fixes is mostly noise. */
+  minChordM: 5,
+  /** Seconds of driving after which the lag is good to about 0.05 s. */
+  settledCount: 12,
+  /** Seconds of driving that the noise is judged on, and how often. */
+  noiseWindow: 120,
+  noiseEvery: 6,
+  /** A phone's scatter, assumed until measured. */
+  phoneScatterM: 0.35,
+  /** The least scatter assumed, which keeps the filter well conditioned. */
+  minScatterM: 0.03,
+  /** Below the first, a receiver is a logger whose positions stand. Above the second, a phone. */
+  loggerScatterM: 0.14,
+  phoneLikeScatterM: 0.22,
+  /** Only phones trail by this much, even those that smooth their scatter away. */
+  phoneLikeLagS: 0.7,
+  /** Mismatch per second that drift and corners explain. The rest is the odometry's own noise. */
+  explainedMismatchM: 0.5,
+} as const;
+
+/** The filter and smoother that tell GPS drift from travel. */
+export const PATH = {
+  /** Faster fixes add work and no accuracy, since their drift is shared. */
+  minStepS: 0.45,
+  /** Across a longer gap the path is unknown. */
+  blindGapS: 4.5,
+  /** A phone's drift on each axis, and how long it takes to change. */
+  driftM: 1.5,
+  driftS: 120,
+  /** How far a driver's line strays from the outline, and over what distance it changes. */
+  strayM: 1,
+  strayLengthM: 120,
+  /** The outline's own roughness. */
+  outlineNoiseM: 0.4,
+  /** Farther from the outline is another line altogether, such as a pass or the pit lane. */
+  outlineReachM: 7,
+  /** A stray beyond this many standard deviations counts for less. */
+  straySigmas: 2,
+  /** A fix is wild when it is both this many standard deviations and this far from the path. */
+  wildSigmas: 5,
+  wildM: 4,
+  /** Later fixes say next to nothing about the drift this long before. */
+  smoothingS: 40,
+} as const;
+
+/** Finding the course. The first four are the product's rule for the line. */
+export const COURSE = {
+  closeM: 15,
+  closeRad: 30 * RAD_PER_DEG,
+  minLengthM: 200,
+  lineWidthM: 20,
+  /** The spacing of trail and outline points, fine enough for a kart hairpin. */
+  spacingM: 5,
+  /** Paths that merely brush part sooner. The line goes at the fastest point of this stretch. */
+  overlapM: 50,
+  /** Above the longest road course that is raced. */
+  maxLengthM: 65_000,
+  /** Nearer than this is the same road and not a leg beside it. */
+  sameRoadM: 8,
+  /** A loop that repeats more of itself than this is several laps. */
+  maxRepeatShare: 0.2,
+  /** Courses found on one drive that are followed at once. */
+  maxFound: 4,
+  /** Loops driven slower than this count for less, as a paddock's are. */
+  racingMps: 12,
+  /** A loop with a stop or a dropout in it counts for this share. */
+  doubtfulShare: 0.25,
+  /** A course takes over when it leads by this share of a lap, so that ties don't flicker. */
+  takeoverShare: 0.2,
+  /** A saved course's head start in laps, which outweighs the loop that finds a new one. */
+  knownBonusLaps: 1.5,
+  /** Loops whose lengths differ by less are versions of one course, and share a line. */
+  sameLengthShare: 0.25,
+} as const;
+
+/** Following a course and counting its laps. */
+export const LAPS = {
+  /** A wide track's full width plus drift. */
+  corridorM: 18,
+  corridorRad: 60 * RAD_PER_DEG,
+  /** How far along the outline the next point is looked for, less than round any other leg. */
+  lookBackM: 15,
+  lookAheadM: 35,
+  /** Travel along the outline that proves a return to it. A crossover is shorter. */
+  rejoinM: 30,
+  /** More than the tightest line through a hairpin gains. */
+  shortCutM: 25,
+  /** More than running wide or a spin adds. */
+  detourM: 80,
+  /** A pass this far from a line's middle still counts, which takes in most pit lanes. */
+  lineReachM: 26,
+  /** A line counts only this near its place in the lap, so that a leg beside it can't trip it. */
+  lineWindowM: 45,
+  /** A pass this far off a new line's middle shows that the line was found in the pit lane. */
+  offCentreM: 6,
+  /** A first crossing sooner after a standstill is a pit exit and not a flying lap. */
+  runUpM: 120,
+  /** Slower than this is a stop. */
+  stopMps: 1.2,
+  /** One missed fix at the line costs hundredths, and two can cost tenths. */
+  maxLineGapS: 2.5,
+  /** A crossing is looked for this far either side of where it was last timed. */
+  retimeReachS: 2,
+  /** Listed times are corrected at most this often, so that the list doesn't flicker. */
+  correctionEveryS: 10,
+} as const;
+
+/** The live gap. */
+export const GAP = {
+  /** How long a gain or loss of pace lasts, for carrying the gap on between fixes. */
+  trendS: 1.5,
+  /** A velocity known this well gives the trend directly. Otherwise the last two fixes do. */
+  knownVelocityMps: 0.6,
+  /** No driver gains or loses this much more than foreseen in one fix, so it waits for the next. */
+  maxSurpriseS: 0.5,
+  /** With no fix for this long the gap is withdrawn. */
+  staleS: 10,
+  /** The overlay starts the next lap ahead of the fixes, and takes it back after this long. */
+  unconfirmedS: 12,
+} as const;
