@@ -11,7 +11,7 @@ export type ClipShape =
   | { kind: 'line'; points: ClipPoint[]; width: number; colour: string }
   | { kind: 'dot'; at: ClipPoint; radius: number; colour: string }
   /** `at` is on the baseline. `size` is the height of a digit. */
-  | { kind: 'text'; text: string; at: ClipPoint; size: number; colour: string; align?: 'right' };
+  | { kind: 'text'; text: string; at: ClipPoint; size: number; colour: string };
 
 /** What to draw, with nothing about drives or about the file's format. */
 export interface Clip {

@@ -1,4 +1,4 @@
-import { range, sum } from 'd3-array';
+import { range } from 'd3-array';
 
 import { RAD_PER_DEG } from '@/engine/units';
 
@@ -77,15 +77,13 @@ export function textStrokes({
   text,
   at,
   size,
-  align,
 }: Extract<ClipShape, { kind: 'text' }>): { points: ClipPoint[]; width: number }[] {
   const scale = size / DIGIT_HEIGHT;
-  const glyphs = [...text.toLowerCase()].map((character) => {
+  const glyphs = [...text].map((character) => {
     if (!(character in GLYPHS)) throw new Error(`The clip font has no "${character}".`);
     return GLYPHS[character];
   });
-  const textWidth = sum(glyphs, ([width]) => width + LETTER_SPACING) - LETTER_SPACING;
-  let nextLeft = align === 'right' ? -textWidth : 0;
+  let nextLeft = 0;
   return glyphs.flatMap(([width, ...strokes]) => {
     const left = nextLeft;
     nextLeft += width + LETTER_SPACING;

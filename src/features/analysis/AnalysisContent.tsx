@@ -1,0 +1,88 @@
+import { useCallback, useMemo, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button, Card, Text } from '@/components/ui';
+import { GripPlot } from '@/features/gmeter/GripPlot';
+import { LapsCard } from '@/features/laps/LapsCard';
+import { ExportVideo } from '@/features/sharing/ExportVideo';
+import { Caveats } from '@/features/slip/Caveats';
+import { leanLines, overviewLines } from '@/features/slip/driveFigures';
+import { EstimateNote } from '@/features/slip/EstimateNote';
+import { FigureGrid } from '@/features/slip/FigureGrid';
+import { formatLapTime } from '@/helpers/formatTime';
+import { useSetting } from '@/hooks/useSettings';
+import { useVehicles } from '@/hooks/useVehicles';
+import type { DriveDetail, DriveTrace } from '@/lib/model';
+import { spacing } from '@/theme';
+
+import { Explorer } from './Explorer';
+import { RouteOnly } from './RouteOnly';
+import { stretchesOf } from './stretch';
+
+interface Props {
+  drive: DriveDetail;
+  trace: DriveTrace;
+  lapIndex?: number;
+  onSelectLap: (lapIndex?: number) => void;
+}
+
+export function AnalysisContent({ drive, trace, lapIndex, onSelectLap }: Props): ReactElement {
+  const units = useSetting('units');
+  const vehicle = useVehicles().data?.find(({ id }) => id === drive.vehicleId);
+  const lap = drive.laps.find(({ index }) => index === lapIndex);
+  const stretches = useMemo(() => stretchesOf(drive, trace.samples, lap), [drive, trace, lap]);
+
+  const scroller = useRef<ScrollView>(null);
+  const showLap = useCallback(
+    (index: number) => {
+      onSelectLap(index);
+      scroller.current?.scrollTo({ y: 0, animated: false });
+    },
+    [onSelectLap],
+  );
+
+  return (
+    <ScrollView ref={scroller} contentContainerStyle={styles.content}>
+      {lap && (
+        <View style={styles.lapBar}>
+          <Text variant="heading" role="heading" style={styles.lapTitle}>
+            Lap {lap.index} · {formatLapTime(lap.timeMs)}
+          </Text>
+          <Button variant="tonal" label="Show all" onPress={() => onSelectLap(undefined)} />
+        </View>
+      )}
+      {stretches.length > 0 ? (
+        <Explorer stretches={stretches} />
+      ) : (
+        <RouteOnly points={trace.route} />
+      )}
+      <EstimateNote />
+      <Caveats drive={drive} />
+      <Card title="Overview">
+        <FigureGrid lines={[...overviewLines(drive, units), ...leanLines(drive)]} columns={2} />
+      </Card>
+      <LapsCard drive={drive} selectedIndex={lapIndex} onSelect={showLap} />
+      {drive.peaks && trace.samples.length > 0 && (
+        <Card title="G-G plot">
+          <GripPlot
+            samples={trace.samples}
+            peaks={drive.peaks}
+            vehicleType={vehicle?.type ?? null}
+          />
+        </Card>
+      )}
+      {trace.route.length > 0 && <ExportVideo drive={drive} stretch={stretches.at(0)} />}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.xl,
+  },
+  lapBar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  lapTitle: { flex: 1 },
+});

@@ -1,0 +1,78 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, type ReactElement } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+
+import { Button, Card, Notice, Segmented } from '@/components/ui';
+import { useAddVehicle, useUpdateVehicle } from '@/hooks/useVehicles';
+import { messageOf } from '@/lib/errors';
+import { VEHICLE_TYPES, type Vehicle } from '@/lib/model';
+
+import { FormTextField } from './FormTextField';
+import { VEHICLE_TYPE_NAMES, vehicleSchema } from './vehicleSchema';
+
+const TYPE_CHOICES = VEHICLE_TYPES.map((value) => ({ value, label: VEHICLE_TYPE_NAMES[value] }));
+
+interface Props {
+  /** Without one, the form adds a vehicle. */
+  vehicle?: Vehicle;
+  submitLabel: string;
+  onSaved: (vehicle: Vehicle) => void;
+  onDirtyChange?: (dirty: boolean) => void;
+}
+
+export function VehicleForm({ vehicle, submitLabel, onSaved, onDirtyChange }: Props): ReactElement {
+  const add = useAddVehicle();
+  const update = useUpdateVehicle();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(vehicleSchema),
+    mode: 'onTouched',
+    defaultValues: {
+      name: vehicle?.name ?? '',
+      type: vehicle?.type ?? 'car',
+      weightKg: String(vehicle?.weightKg ?? ''),
+    },
+  });
+  const { isDirty } = formState;
+  useEffect(() => onDirtyChange?.(isDirty), [isDirty, onDirtyChange]);
+
+  const { error, isPending } = vehicle ? update : add;
+  const save = handleSubmit((input) => {
+    if (isPending) return;
+    if (!vehicle) return add.mutate(input, { onSuccess: (added) => onSaved(added) });
+    update.mutate(
+      { id: vehicle.id, ...input },
+      { onSuccess: () => onSaved({ ...vehicle, ...input }) },
+    );
+  });
+
+  return (
+    <>
+      <Card>
+        <FormTextField control={control} name="name" label="Name" autoCapitalize="words" />
+        <Controller
+          control={control}
+          name="type"
+          render={({ field }) => (
+            <Segmented
+              label="Type"
+              options={TYPE_CHOICES}
+              value={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+        <FormTextField
+          control={control}
+          name="weightKg"
+          label="Weight in kg (optional)"
+          inputMode="decimal"
+          onSubmitEditing={() => save()}
+        />
+      </Card>
+      {error && (
+        <Notice status="bad" message={messageOf(error, 'The vehicle wasn’t saved. Try again.')} />
+      )}
+      <Button label={submitLabel} busy={isPending} onPress={save} />
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+
+import { Notice, Row, RowGroup } from '@/components/ui';
+import { exportTitle } from '@/features/slip/driveWords';
+import { useShareRecording } from '@/hooks/useExports';
+import { useOpenPaywall } from '@/hooks/usePlan';
+import { messageOf } from '@/lib/errors';
+import type { Drive } from '@/lib/model';
+
+export function ExportRecordingRow({ drive }: { drive: Drive }): ReactElement {
+  const openPaywall = useOpenPaywall();
+  const { mutate, isPending, error } = useShareRecording();
+  return (
+    <>
+      <RowGroup>
+        <Row
+          icon="download-outline"
+          title="Export recording"
+          subtitle={isPending ? 'Preparing the file…' : 'Every reading, as CSV'}
+          locked={drive.withheld}
+          disabled={isPending}
+          onPress={() =>
+            drive.withheld
+              ? openPaywall('zeroToSixty')
+              : mutate({ title: exportTitle(drive), driveId: drive.id })
+          }
+        />
+      </RowGroup>
+      {error && (
+        <Notice status="bad" message={messageOf(error, 'The file wasn’t exported. Try again.')} />
+      )}
+    </>
+  );
+}

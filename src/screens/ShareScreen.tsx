@@ -1,0 +1,40 @@
+import { useRef, type ReactElement } from 'react';
+import type { View } from 'react-native';
+
+import { Button, Notice, QueryView, Screen } from '@/components/ui';
+import { SharePreview } from '@/features/sharing/SharePreview';
+import { exportTitle } from '@/features/slip/driveWords';
+import { MissingDrive } from '@/features/slip/MissingDrive';
+import { useDrive } from '@/hooks/useDrives';
+import { useShareImage } from '@/hooks/useExports';
+import { messageOf } from '@/lib/errors';
+import type { StackProps } from '@/navigation/routes';
+
+export function ShareScreen({ navigation, route }: StackProps<'Share'>): ReactElement {
+  const query = useDrive(route.params.driveId);
+  const drive = query.data;
+  const image = useRef<View>(null);
+  const { mutate, isPending, error } = useShareImage();
+
+  const footer = drive && (
+    <>
+      {error && (
+        <Notice status="bad" message={messageOf(error, 'The image wasn’t shared. Try again.')} />
+      )}
+      <Button
+        label="Share"
+        icon="share-outline"
+        busy={isPending}
+        onPress={() => image.current && mutate({ title: exportTitle(drive), view: image.current })}
+      />
+    </>
+  );
+
+  return (
+    <Screen title="Share image" onBack={navigation.goBack} footer={footer}>
+      <QueryView query={query} empty={<MissingDrive />}>
+        {(loaded) => <SharePreview drive={loaded} imageRef={image} />}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,63 @@
+import { useState, type ReactElement } from 'react';
+
+import { Button, ConfirmDialog, Notice, QueryView, Screen } from '@/components/ui';
+import { useDiscardGuard } from '@/features/garage/useDiscardGuard';
+import { VehicleForm } from '@/features/garage/VehicleForm';
+import { useDeleteVehicle, useVehicles } from '@/hooks/useVehicles';
+import { messageOf } from '@/lib/errors';
+import type { StackProps } from '@/navigation/routes';
+
+export function VehicleEditScreen({ navigation, route }: StackProps<'VehicleEdit'>): ReactElement {
+  const vehicleId = route.params?.vehicleId;
+  const vehicles = useVehicles();
+  const vehicle = vehicles.data?.find(({ id }) => id === vehicleId);
+  const deletion = useDeleteVehicle();
+  const [confirming, setConfirming] = useState(false);
+  const guard = useDiscardGuard();
+
+  return (
+    <Screen title={vehicleId ? 'Edit vehicle' : 'New vehicle'} onBack={navigation.goBack}>
+      <QueryView query={vehicles}>
+        {() => (
+          <VehicleForm
+            vehicle={vehicle}
+            submitLabel="Save vehicle"
+            onSaved={guard.leave}
+            onDirtyChange={guard.setDirty}
+          />
+        )}
+      </QueryView>
+      {deletion.error && (
+        <Notice
+          status="bad"
+          message={messageOf(deletion.error, 'The vehicle wasn’t deleted. Try again.')}
+        />
+      )}
+      {vehicle && (
+        <>
+          <Button variant="danger" label="Delete vehicle" onPress={() => setConfirming(true)} />
+          <ConfirmDialog
+            visible={confirming}
+            title={`Delete ${vehicle.name}?`}
+            message="Its drives stay in History, with no vehicle."
+            confirmLabel="Delete"
+            onCancel={() => setConfirming(false)}
+            onConfirm={() => {
+              setConfirming(false);
+              deletion.mutate(vehicle.id, { onSuccess: guard.leave });
+            }}
+          />
+        </>
+      )}
+      <ConfirmDialog
+        visible={guard.asking}
+        title="Discard your changes?"
+        message="What you entered hasn’t been saved."
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        onConfirm={guard.discard}
+        onCancel={guard.keepEditing}
+      />
+    </Screen>
+  );
+}
