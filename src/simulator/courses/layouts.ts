@@ -1,41 +1,34 @@
 import type { Random } from '../Random';
-import type { Corner } from './Loop';
+import { Loop, type Corner } from './Loop';
+import { windingOutline } from './winding';
 
 /** Each layout runs clockwise at its main straight, which joins its first two corners. */
 type Layout = (lengthM: number, random: Random) => Corner[];
 
 const KART_LEG_GAP_M = 12;
 
-function scaledTo(lengthM: number, corners: Corner[]): Corner[] {
-  const perimeterM = corners.reduce((sum, from, i) => {
-    const to = corners[(i + 1) % corners.length];
-    return sum + Math.hypot(to.eastM - from.eastM, to.northM - from.northM);
-  }, 0);
-  const scale = lengthM / perimeterM;
-  return corners.map(({ eastM, northM, radiusM }) => ({
-    eastM: eastM * scale,
-    northM: northM * scale,
-    radiusM,
+const scaled = (corners: Corner[], placeScale: number, radiusScale: number): Corner[] =>
+  corners.map(({ eastM, northM, radiusM }) => ({
+    eastM: eastM * placeScale,
+    northM: northM * placeScale,
+    radiusM: radiusM * radiusScale,
   }));
+
+/** First by moving the corners, so that their radii stay near what was asked for. */
+function scaledTo(lengthM: number, corners: Corner[]): Corner[] {
+  const near = scaled(corners, lengthM / new Loop(corners).lengthM, 1);
+  const scale = lengthM / new Loop(near).lengthM;
+  return scaled(near, scale, scale);
 }
 
-/** Corners at rising angles round a centre, so the road can't cross itself. */
 const circuit: Layout = (lengthM, random) => {
-  const count = Math.round(6 + lengthM / 400 + random.within(1));
-  const stepRad = (2 * Math.PI) / (count + 1);
-  const roughness = Math.min(0.5, 1.1 * stepRad);
-  const stretch = random.between(1, 1.7);
-  const widestM = Math.min(110, lengthM / 25);
-  const corners = Array.from({ length: count }, (_, i) => {
-    const onMainStraight = i < 2;
-    const angleRad = (i === 0 ? -1 : i + (onMainStraight ? 0 : random.within(0.25))) * stepRad;
-    const dip = i % 2 === 0 ? random.between(0.2, 1) : random.between(0, 0.3);
-    const reach = onMainStraight ? 1 : 1 - roughness * dip;
-    return {
-      eastM: reach * Math.sin(angleRad) * stretch,
-      northM: reach * Math.cos(angleRad),
-      radiusM: random.between(14, widestM),
-    };
+  const count = Math.round(7 + lengthM / 400 + random.within(1));
+  const widestM = Math.min(90, lengthM / 25);
+  const corners = windingOutline(count, lengthM, random).map((point, i) => {
+    const isSweeper = i > 1 && random.chance(0.3);
+    const isOnMainStraight = i < 2;
+    const radiusM = random.between(14, isOnMainStraight ? widestM / 2 : widestM);
+    return { ...point, radiusM: radiusM * (isSweeper ? 3 : 1) };
   });
   return scaledTo(lengthM, corners);
 };
@@ -75,18 +68,26 @@ const figureEight: Layout = (lengthM, random) => {
     [1, -0.9],
     [-1, 0.9],
   ];
+  const unitM = lengthM / 13;
   const corners = outline.map(([east, north]) => ({
-    eastM: east + random.within(0.15),
-    northM: north + random.within(0.15),
+    eastM: (east + random.within(0.15)) * unitM,
+    northM: (north + random.within(0.15)) * unitM,
     radiusM: random.between(15, 45),
   }));
   return scaledTo(lengthM, corners);
 };
 
+/** `swerveM` is the road that it takes to swing wide. */
 export const LAYOUTS = {
-  circuit: { corners: circuit, lengthsM: [1600, 4200], pitLaneM: 13 },
-  kart: { corners: kart, lengthsM: [550, 1100], pitLaneM: 8 },
-  figureEight: { corners: figureEight, lengthsM: [1100, 2200], pitLaneM: 13 },
+  circuit: { corners: circuit, lengthsM: [1600, 4200], pitLaneM: 13, pitMps: 16, swerveM: 90 },
+  kart: { corners: kart, lengthsM: [550, 1100], pitLaneM: 8, pitMps: 7, swerveM: 35 },
+  figureEight: {
+    corners: figureEight,
+    lengthsM: [1100, 2200],
+    pitLaneM: 13,
+    pitMps: 16,
+    swerveM: 90,
+  },
 } as const;
 
 export type CourseKind = keyof typeof LAYOUTS;

@@ -5,6 +5,7 @@ import { sequence } from '../driving/scripts';
 import type { Random } from '../Random';
 import { Simulation, type Conditions } from '../Simulation';
 import type { RaceCourse } from './course';
+import { LAYOUTS } from './layouts';
 import { Loop } from './Loop';
 import { LoopDriver, slowingTo, type Intent } from './LoopDriver';
 
@@ -42,11 +43,10 @@ export interface Session extends Conditions {
 
 const MEAN_EFFORT = 0.88;
 const FLYING_START_MPS = 12;
-const PIT_SPEED_MPS = { circuit: 16, figureEight: 14, kart: 7 };
 const PADDOCK_SPEED_MPS = 6;
 const PADDOCK_LAPS = 2;
 const SHORT_CUT_MPS = 9;
-const SWERVE_M = 90;
+const SWERVE_S = 4;
 
 /** A smooth wander within ±1 that doesn't repeat from lap to lap. */
 function wander(wavelengthM: number, random: Random): (distanceM: number) => number {
@@ -62,6 +62,7 @@ function wander(wavelengthM: number, random: Random): (distanceM: number) => num
 function intentOf(session: Session, random: Random): Intent {
   const { course, start, incidents = [], paceVariation = 0.05 } = session;
   const { lengthM, mainStraightM } = course.centreLine;
+  const { pitMps, swerveM } = LAYOUTS[course.kind];
   const isKart = course.kind === 'kart';
   const { lineVariationM = isKart ? 0.7 : 1.5 } = session;
   const line = wander(isKart ? 170 : 520, random);
@@ -82,18 +83,18 @@ function intentOf(session: Session, random: Random): Intent {
       let rightM = line(distanceM) * lineVariationM * (1 - inPit) + course.pitLaneRightM * inPit;
       for (const swerve of swerves) {
         const awayM = Math.abs(distanceM - swerve.atLap * lengthM);
-        rightM += (swerve.rightM - rightM) * ease(1.15 - awayM / SWERVE_M);
+        rightM += (swerve.rightM - rightM) * ease(1.15 - awayM / swerveM);
       }
       return rightM;
     },
     effort: (distanceM) => MEAN_EFFORT * (1 + paceVariation * pace(distanceM)),
     speedLimitMps: (distanceM) => {
       const pastM = pastPitBoxM(distanceM);
-      let limitMps =
-        pastM > pitHalfM ? Infinity : slowingTo(PIT_SPEED_MPS[course.kind], -pastM - pitHalfM);
+      let limitMps = pastM > pitHalfM ? Infinity : slowingTo(pitMps, -pastM - pitHalfM);
       for (const swerve of swerves) {
         const aheadM = swerve.atLap * lengthM - distanceM;
-        if (aheadM > -SWERVE_M) limitMps = Math.min(limitMps, slowingTo(22, aheadM - SWERVE_M));
+        if (aheadM > -swerveM)
+          limitMps = Math.min(limitMps, slowingTo(swerveM / SWERVE_S, aheadM - swerveM));
       }
       return limitMps;
     },

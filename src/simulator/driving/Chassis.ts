@@ -18,7 +18,7 @@ export type Step = (chassis: Chassis) => Generator<void, void>;
 const PEDAL_LAG_S = 0.1;
 const STEERING_HZ = 1.6;
 /** A bike has to lean before it can turn. */
-const LEANING_STEERING_HZ = 1;
+const LEANING_STEERING_HZ = 0.65;
 
 /** The point whose path is the truth. Everything else is derived from how it moves. */
 export class Chassis implements Pose {
