@@ -1,5 +1,5 @@
 import type { Course, Lap } from '@/engine/laps/types';
-import type { DriveMode, EngineOptions } from '@/engine/options';
+import type { EngineOptions } from '@/engine/options';
 import type {
   DriveSummary,
   InvalidReason,
@@ -82,6 +82,7 @@ export interface DriveListItem extends Pick<
 > {
   /** The braking distance, the 0-60, or else the furthest mark reached. */
   headline: Pick<Measurement, 'kind' | 'timeMs' | 'distanceM' | 'entrySpeedMps'> | null;
+  zeroTo100KmhMs: number | null;
   lapCount: number;
   bestLapMs: number | null;
 }
@@ -128,6 +129,14 @@ export interface MeasurementBest {
   trapSpeedMps: number | null;
 }
 
+export interface SplitBest {
+  label: string;
+  driveId: string;
+  startedAt: number;
+  rollout: boolean;
+  timeMs: number;
+}
+
 export interface LapBest {
   trackId: string;
   trackName: string;
@@ -138,6 +147,7 @@ export interface LapBest {
 
 export interface VehicleBests {
   measurements: MeasurementBest[];
+  splits: SplitBest[];
   laps: LapBest[];
 }
 
@@ -146,5 +156,3 @@ export interface FaultCode {
   readAt: number;
   vehicleId: string | null;
 }
-
-export const timesLaps = (mode: DriveMode): boolean => mode === 'lap' || mode === 'bike';

@@ -1,10 +1,12 @@
 import type { LiveFrame } from '@/engine/frames';
 import type { DriveMode } from '@/engine/options';
-import type { DriveDetail, DriveOptions, DriveOrigin, EngineValues } from '@/lib/model';
+import type { DriveDetail, DriveOptions, DriveOrigin } from '@/lib/model';
+import type { ChosenFile } from '@/services/sensors/types';
 
 /** The free and Pro rules. Each drive asks once, as it starts, so an expiry never interrupts it. */
 export interface RecorderPolicy {
-  mayTimeLaps(origin: DriveOrigin): boolean;
+  /** Whether live laps are shown. They are stored either way. */
+  mayTimeLaps(): boolean;
   /** Whether the next valid 0-60 is past the free allowance. Never asked for a demo drive. */
   withholdsNextZeroToSixty(): boolean;
   /** A valid, real 0-60 was shown. Recovery can report a drive again, which must count once. */
@@ -30,7 +32,7 @@ export interface RecorderStatus {
   /** How many times faster than life a demo plays. */
   demoSpeed: number;
   drive: ActiveDrive | null;
-  /** A new object each time a drive ends, or for a file when its last drive has. */
+  /** New each time a drive ends, or a file's last drive has. Its vehicle and track are unnamed. */
   lastFinished: DriveDetail | null;
   /** Why drives are not reaching storage. Timing goes on, and the write is tried again. */
   saveError: string | null;
@@ -41,12 +43,6 @@ export interface RecorderStatus {
 }
 
 export type Unsubscribe = () => void;
-
-/** A recording that the user chose, not yet read. */
-export interface RecordingFile {
-  sizeBytes: number;
-  readBytes(): Promise<Uint8Array>;
-}
 
 /** Every method is bound, so it can be passed on as a callback. */
 export interface Recorder {
@@ -68,7 +64,7 @@ export interface Recorder {
   startDemo(speed?: number): void;
   setDemoSpeed(speed: number): void;
   /** Resolves to the number of drives saved. Rejects with a plain message. */
-  openRecording(file: RecordingFile): Promise<number>;
+  openRecording(file: ChosenFile): Promise<number>;
   /** Starts a lap, bike, drift or free drive by hand. */
   startDrive(): void;
   /** The Stop button: ends and saves the drive, and ends a demo or the opening of a file. */
@@ -77,6 +73,4 @@ export interface Recorder {
   /** The present on the readings' clock. Null before the first reading. */
   nowS(): number | null;
   setGreenLight(timeS: number | null): void;
-  /** The adapter's latest values, or null when it is lost. They are saved with each sample. */
-  setEngineValues(values: EngineValues | null): void;
 }

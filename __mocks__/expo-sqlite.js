@@ -1,0 +1,3 @@
+const { fakeStorage } = require('../__integration__/support/fakeStorage');
+
+module.exports = { openDatabaseAsync: fakeStorage.open };

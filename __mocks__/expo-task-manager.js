@@ -1,0 +1,7 @@
+const { fakePhone } = require('../__integration__/support/fakePhone');
+
+module.exports = {
+  defineTask(_name, task) {
+    fakePhone.task = task;
+  },
+};

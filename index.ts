@@ -1,0 +1,7 @@
+import { registerRootComponent } from 'expo';
+
+import App from '@/app/App';
+import { registerLocationTask } from '@/services/sensors/locationTask';
+
+registerLocationTask();
+registerRootComponent(App);
