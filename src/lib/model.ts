@@ -1,5 +1,5 @@
 import type { Course, Lap } from '@/engine/laps/types';
-import type { EngineOptions } from '@/engine/options';
+import type { DriveMode, EngineOptions } from '@/engine/options';
 import type {
   DriveSummary,
   InvalidReason,
@@ -156,3 +156,5 @@ export interface FaultCode {
   readAt: number;
   vehicleId: string | null;
 }
+
+export const timesLaps = (mode: DriveMode): boolean => mode === 'lap' || mode === 'bike';
