@@ -1,11 +1,7 @@
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 
-function subscribe(listener: () => void): () => void {
-  const subscription = AppState.addEventListener('change', listener);
-  return () => subscription.remove();
-}
+import { foreground } from '@/services/sensors/foreground';
 
 /** False while the app is in the background or the screen is locked. */
 export const useAppIsOpen = (): boolean =>
-  useSyncExternalStore(subscribe, () => AppState.currentState !== 'background');
+  useSyncExternalStore(foreground.subscribe, foreground.isActive);

@@ -1,3 +1,4 @@
+/* istanbul ignore file -- coverage counters would end up in the layout’s text */
 import { HStack, Spacer, Text, VStack } from '@expo/ui/swift-ui';
 import { font, monospacedDigit, padding } from '@expo/ui/swift-ui/modifiers';
 import type { LiveActivityEnvironment, LiveActivityLayout } from 'expo-widgets';

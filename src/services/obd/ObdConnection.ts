@@ -1,4 +1,5 @@
 import { messageOf, UserFacingError } from '@/lib/errors';
+import { Listeners } from '@/services/recorder/Listeners';
 
 import { CommandChannel } from './elm327/CommandChannel';
 import { Elm327Client } from './elm327/Elm327Client';
@@ -6,7 +7,7 @@ import type { OpenLink } from './links/link';
 import { pollEngine } from './pollEngine';
 import { OBD_OFF, type EngineValues, type ObdState } from './state';
 
-export const RETRY_DELAY_MS = 5000;
+const RETRY_DELAY_MS = 5000;
 /** A round of requests takes about a second on the slowest buses. */
 const FRESH_FOR_MS = 2000;
 
@@ -27,14 +28,10 @@ export class ObdConnection {
   private valuesReadAt = 0;
   private session: Session | null = null;
   private realAttempt: Promise<void> = Promise.resolve();
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = new Listeners();
 
   readonly getState = (): ObdState => this.state;
-
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.listeners.subscribe;
 
   connect(adapter: Adapter): void {
     this.disconnect();
@@ -105,6 +102,6 @@ export class ObdConnection {
 
   private update(change: Partial<ObdState>): void {
     this.state = { ...this.state, ...change };
-    this.listeners.forEach((listener) => listener());
+    this.listeners.notify();
   }
 }

@@ -104,8 +104,9 @@ describe.each([
     let held = '';
     let delays = 3;
     adapter.deliver = (command, reply, send) => {
-      if (command === '0105' && delays-- === 3) held = reply;
-      else (send(held + reply), (held = ''));
+      const late = command === '0105' && delays-- === 3;
+      if (!late) send(held + reply);
+      held = late ? reply : '';
     };
     await until(() => delays < 0);
 

@@ -3,7 +3,7 @@ import { BleManager } from 'react-native-ble-plx';
 
 import { UserFacingError } from '@/lib/errors';
 
-import { BLUETOOTH_PROBLEMS, type BluetoothAccess, type NearbyDevice } from '../state';
+import { BLUETOOTH_PROBLEMS, type BluetoothAccess, type NearbyDevice } from '@/services/obd/state';
 
 const SCAN_DURATION_MS = 10_000;
 const ANDROID_12 = 31;

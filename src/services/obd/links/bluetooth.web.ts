@@ -1,4 +1,4 @@
-import type { BluetoothAccess, NearbyDevice } from '../state';
+import type { BluetoothAccess, NearbyDevice } from '@/services/obd/state';
 import { needsPhone } from './link';
 
 export const checkBluetooth = async (): Promise<BluetoothAccess> => 'unsupported';
