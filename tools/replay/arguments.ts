@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { DRIVE_MODES, SENSITIVITIES } from '@/engine/options';
 import type { RecordingSettings } from '@/engine/recording';
 import { MPS_PER_MPH } from '@/engine/units';
+import type { Units } from '@/helpers/formatUnits';
 
 export const USAGE = `Usage: npm run --silent replay -- [options] FILE...
 
@@ -23,7 +24,7 @@ export interface ReplayArguments {
   settings: RecordingSettings;
   json: boolean;
   live: boolean;
-  metric: boolean;
+  units: Units;
   help: boolean;
 }
 
@@ -69,5 +70,6 @@ export function parseArguments(args: string[]): ReplayArguments {
   if (values.sensitivity !== undefined) {
     settings.sensitivity = choice('sensitivity', values.sensitivity, SENSITIVITIES);
   }
-  return { files, settings, json, live, metric, help };
+  const units: Units = metric ? { speed: 'kmh', distance: 'm' } : { speed: 'mph', distance: 'ft' };
+  return { files, settings, json, live, units, help };
 }

@@ -3,6 +3,7 @@ import { RecordingError } from '@/engine/recording';
 import { USAGE, parseArguments, type ReplayArguments } from './arguments';
 import { fileJson, frameJson } from './json';
 import { replayFile } from './replayFile';
+import { fileSlips } from './slip';
 
 export type Output = Pick<Console, 'log' | 'error'>;
 
@@ -25,11 +26,12 @@ function describeProblem(error: unknown): string {
 
 async function printFile(path: string, given: ReplayArguments, output: Output): Promise<void> {
   const frames: string[] | null = given.live ? [] : null;
-  const { drives, cutOffLine } = await replayFile(path, given.settings, (frame) =>
+  const replayed = await replayFile(path, given.settings, (frame) =>
     frames?.push(frameJson(frame)),
   );
+  const { drives, cutOffLine } = replayed;
   if (cutOffLine !== null) output.error(`${path}: Line ${cutOffLine} is cut off and was left out.`);
-  output.log(fileJson(drives, frames));
+  output.log(given.json ? fileJson(drives, frames) : fileSlips(path, replayed, given.units));
 }
 
 /** Returns the exit code. A bad file doesn't stop the files after it. */

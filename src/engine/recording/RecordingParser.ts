@@ -47,6 +47,7 @@ export class RecordingParser {
     return readings;
   }
 
+  /** A line with no line break may have been cut off. It was if it is faulty or the first short one. */
   private parseLastLine(): Reading[] {
     const { rows, unfinished, hasShortRows, hasFix } = this;
     if (unfinished === '' && this.line === 0) throw new RecordingError('The file is empty.');
@@ -88,11 +89,14 @@ export class RecordingParser {
     const { delimiter, cellCount } = rows.header;
     const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
     const readings: Reading[] = [];
-    const badlyQuotedRow = errors[0]?.row;
+    const hasQuotes = text.includes('"');
+    // The parser sees no row in one empty line.
     if (data.length === 0) this.line += 1;
     data.forEach((cells, row) => {
       this.line += 1;
-      if (row === badlyQuotedRow) throw new RecordingError('a quote is not closed.', this.line);
+      if (hasQuotes && (row === errors[0]?.row || cells.some((cell) => cell.includes('\n')))) {
+        throw new RecordingError('a quoted cell is not closed on this line.', this.line);
+      }
       const countBefore = readings.length;
       rows.decode(cells, this.line, readings);
       this.hasShortRows ||= cells.length < cellCount && readings.length > countBefore;

@@ -6,6 +6,10 @@ import { RecordingError, quote } from './RecordingError';
 
 /** How this app spells a number, which needs none of the spreadsheet rules. */
 const CLEAN_NUMBER = /^-?\d{1,20}(\.\d+)?$/;
+/** A spreadsheet's own errors, such as #DIV/0! and #####, are not comments. */
+const COMMENT = /^\s*#(\s|$|[A-Z]?[a-z])/;
+/** A spreadsheet saves a long number as it showed it: 1.79E+09. */
+const SHORTENED_TIME = /^\s*\d([.,]\d{0,7})?e\+?(0?[6-9]|1\d)\s*$/i;
 /** iOS reports this for a speed, heading or accuracy that it doesn't know. */
 const UNKNOWN_ON_IOS = -1;
 
@@ -23,7 +27,12 @@ export class RowDecoder {
   decode(cells: readonly string[], line: number, readings: Reading[]): void {
     this.cells = cells;
     this.line = line;
-    if (!CLEAN_NUMBER.test(this.text('time_s')) && this.holdsNoReading()) return;
+    if (!CLEAN_NUMBER.test(this.text('time_s'))) {
+      if (this.holdsNoReading()) return;
+      if (SHORTENED_TIME.test(this.text('time_s'))) {
+        throw this.badCell('time_s', 'has lost its last digits. Save the column with all of them');
+      }
+    }
     this.checkCellCount();
     this.decimalMark ??= decimalMarkOf(cells);
 
@@ -37,7 +46,7 @@ export class RowDecoder {
   private holdsNoReading(): boolean {
     return (
       this.cells.every(isBlank) ||
-      this.cells[0].trimStart().startsWith('#') ||
+      COMMENT.test(this.cells[0]) ||
       columnName(this.text('time_s')) === 'time_s'
     );
   }
@@ -64,19 +73,23 @@ export class RowDecoder {
 
   private motion(timeS: number): Motion | null {
     const ax = this.number('ax');
+    const ay = this.number('ay');
+    const az = this.number('az');
     const gx = this.number('gx');
-    if (ax === null && gx === null && this.number('ay') === null && this.number('az') === null) {
-      return null;
-    }
+    const gy = this.number('gy');
+    const gz = this.number('gz');
+    if ((ax ?? ay ?? az ?? gx ?? gy ?? gz) === null) return null;
+    // A turn rate is of no use without all three axes.
+    const hasGyro = gx !== null && gy !== null && gz !== null;
     return {
       kind: 'motion',
       timeS,
       ax: ax ?? this.required('ax'),
-      ay: this.required('ay'),
-      az: this.required('az'),
-      gx,
-      gy: this.number('gy'),
-      gz: this.number('gz'),
+      ay: ay ?? this.required('ay'),
+      az: az ?? this.required('az'),
+      gx: hasGyro ? gx : null,
+      gy: hasGyro ? gy : null,
+      gz: hasGyro ? gz : null,
     };
   }
 
@@ -93,8 +106,9 @@ export class RowDecoder {
 
   private required(column: Column): number {
     const value = this.number(column);
-    if (value === null) throw this.error(`${column} is missing.`);
-    return value;
+    if (value !== null) return value;
+    if (isBlank(this.text(column))) throw this.error(`${column} is empty, but this row needs it.`);
+    throw this.badCell(column, 'is not a number');
   }
 
   private number(column: Column): number | null {
