@@ -1,4 +1,4 @@
-import { describeEngineValues } from '@/features/obd/engineReadouts';
+import { describeEngineValues } from '@/helpers/engineReadouts';
 import type { ResultLine } from '@/features/slip/ResultLine';
 import { formatDuration, formatRunTime } from '@/helpers/formatTime';
 import { formatG, formatLean, NO_VALUE, type Units } from '@/helpers/formatUnits';
