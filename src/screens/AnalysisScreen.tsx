@@ -4,12 +4,13 @@ import { QueryView, Screen } from '@/components/ui';
 import { AnalysisContent } from '@/features/analysis/AnalysisContent';
 import { vehicleLabel } from '@/features/slip/driveWords';
 import { MissingDrive } from '@/features/slip/MissingDrive';
+import { useShownDrive } from '@/features/slip/useShownDrive';
 import { formatDateTime } from '@/helpers/formatTime';
-import { useDrive, useDriveTrace } from '@/hooks/useDrives';
+import { useDriveTrace } from '@/hooks/useDrives';
 import type { StackProps } from '@/navigation/routes';
 
 export function AnalysisScreen({ navigation, route }: StackProps<'Analysis'>): ReactElement {
-  const driveQuery = useDrive(route.params.driveId);
+  const driveQuery = useShownDrive(route.params.driveId);
   const traceQuery = useDriveTrace(route.params.driveId);
   const [lapIndex, setLapIndex] = useState(route.params.lapIndex);
   const { data } = driveQuery;

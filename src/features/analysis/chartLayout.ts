@@ -1,7 +1,6 @@
-import { extent } from 'd3-array';
+import { extent, ticks } from 'd3-array';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 
-import { formatDuration } from '@/helpers/formatTime';
 import { distanceIn, type DistanceUnit } from '@/helpers/formatUnits';
 import type { DriveSample } from '@/lib/model';
 import { CHART } from '@/theme/results';
@@ -39,16 +38,13 @@ const SECONDS_AXIS_S = 120;
 
 function xTicksOf(stretch: Stretch, count: number, unit: DistanceUnit): Tick[] {
   const end = stretchEnd(stretch);
-  const ticksIn = (size: number, format: (value: number) => string): Tick[] =>
-    scaleLinear([0, end / size], [0, 1])
-      .ticks(count)
-      .map((value) => ({ at: value * size, label: format(value) }));
-  if (stretch.axis === 'distance') {
-    return ticksIn(1 / distanceIn(1, unit), (value) => `${value} ${unit}`);
-  }
-  return end <= SECONDS_AXIS_S
-    ? ticksIn(1, (seconds) => `${seconds} s`)
-    : ticksIn(60, (minutes) => formatDuration(minutes * 60_000));
+  const ticksIn = (size: number, name: string): Tick[] =>
+    ticks(0, end / size, count).map((value) => ({
+      at: value * size,
+      label: value === 0 ? `0 ${name}` : String(value),
+    }));
+  if (stretch.axis === 'distance') return ticksIn(1 / distanceIn(1, unit), unit);
+  return end <= SECONDS_AXIS_S ? ticksIn(1, 's') : ticksIn(60, 'min');
 }
 
 /** A stretch's values at the points worth drawing across `columns` pixels. */

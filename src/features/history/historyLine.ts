@@ -8,7 +8,7 @@ import { formatCount } from '@/helpers/formatWords';
 import type { DriveListItem } from '@/lib/model';
 
 /** The one result that stands for a drive in the list. */
-export function historyLine(drive: DriveListItem, units: Units): ResultLine {
+export function historyLine(drive: DriveListItem, units: Units, showsLaps: boolean): ResultLine {
   const { headline, zeroTo100KmhMs, bestLapMs, lapCount, trackName, mode } = drive;
   if (units.speed === 'kmh' && zeroTo100KmhMs !== null) {
     return { label: KMH_HEADLINE, value: formatRunTime(zeroTo100KmhMs) };
@@ -22,7 +22,7 @@ export function historyLine(drive: DriveListItem, units: Units): ResultLine {
       value,
     };
   }
-  if (bestLapMs !== null) {
+  if (showsLaps && bestLapMs !== null) {
     return {
       label: `${formatCount(lapCount, 'lap')}${trackName === null ? '' : ` · ${trackName}`}`,
       value: formatLapTime(bestLapMs),

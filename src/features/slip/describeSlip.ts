@@ -56,7 +56,7 @@ function kmhMarkLines(drive: DriveDetail, splits: Split[], { bests }: Reader): R
     ({ label, ms, bandMs }) => ({
       label,
       value: formatRunTime(ms),
-      band: formatTimeBand(bandMs),
+      band: bandMs === undefined ? undefined : formatTimeBand(bandMs),
       comparison: compareTime(
         ms,
         rivals.find((best) => best.label === label && best.rollout === drive.rollout)?.timeMs,

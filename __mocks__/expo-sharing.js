@@ -1,0 +1,1 @@
+module.exports = { shareAsync: jest.fn(async () => {}) };

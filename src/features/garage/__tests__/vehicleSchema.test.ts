@@ -1,0 +1,24 @@
+import { vehicleSchema } from '../vehicleSchema';
+
+const parse = (values) =>
+  vehicleSchema.safeParse({ name: 'Coupé', type: 'car', weightKg: '', ...values });
+
+test.each([
+  ['', null],
+  [' 1250 ', 1250],
+  ['172,5', 172.5],
+  ['172.25', 172.25],
+])('the weight "%s" is %s kg', (text, weightKg) => {
+  expect(parse({ weightKg: text }).data.weightKg).toBe(weightKg);
+});
+
+test.each(['1,250', '1.250,5', '-5', '0', '1e3', 'heavy', '999999'])(
+  'the weight "%s" is refused',
+  (weightKg) => expect(parse({ weightKg }).error.issues[0].path).toEqual(['weightKg']),
+);
+
+test('a name has 1 to 40 characters, and an emoji is one', () => {
+  expect(parse({ name: '  ' }).success).toBe(false);
+  expect(parse({ name: 'x'.repeat(41) }).success).toBe(false);
+  expect(parse({ name: ` ${'🏁'.repeat(40)} ` }).data.name).toBe('🏁'.repeat(40));
+});
