@@ -96,10 +96,6 @@ export const fakePhone = {
     };
   },
 
-  get isGpsRunning() {
-    return fakePhone.watchers.size > 0 || fakePhone.taskOptions !== null;
-  },
-
   lock: () => setAppState('background'),
   unlock: () => setAppState('active'),
 
@@ -141,3 +137,7 @@ export const fakePhone = {
     await jest.advanceTimersByTimeAsync(0);
   },
 };
+
+Object.defineProperty(fakePhone, 'isGpsRunning', {
+  get: () => fakePhone.watchers.size > 0 || fakePhone.taskOptions !== null,
+});

@@ -214,7 +214,7 @@ export class Session implements ReadingSink {
     this.release(draft, ending);
     this.greenLightS = null;
     const drive = shownDrive(detailOf(draft.header, ending), false);
-    this.lastFinished = this.access.laps ? drive : { ...drive, laps: [] };
+    this.lastFinished = this.access.laps ? { ...drive, laps: ending.laps } : drive;
     this.finishedCount++;
   }
 

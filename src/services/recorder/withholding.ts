@@ -1,5 +1,5 @@
 // Everything that leaves the recorder or the library passes through here, so this is the only
-// place that knows what would give a withheld 0-60 away.
+// place that knows what a free user is not shown: lap times, and all that tells a withheld 0-60.
 
 import type { LiveFrame } from '@/engine/frames';
 import type { Measurement } from '@/engine/results';
@@ -61,14 +61,14 @@ function concealed(measurement: DriveMeasurement): DriveMeasurement {
 
 /** The duration goes too, since a run that lifts at 60 mph lasts about its 0-60. */
 export function shownDrive(drive: DriveDetail, isPro: boolean): DriveDetail {
-  if (!drive.withheld) return drive;
   if (isPro) return { ...drive, withheld: false };
+  if (!drive.withheld) return { ...drive, laps: [] };
   return { ...drive, durationMs: null, measurements: drive.measurements.map(concealed) };
 }
 
 export function shownListItem(item: DriveListItem, isPro: boolean): DriveListItem {
-  if (!item.withheld) return item;
-  if (isPro) return { ...item, withheld: false };
+  if (isPro) return item.withheld ? { ...item, withheld: false } : item;
+  if (!item.withheld) return item.lapCount > 0 ? { ...item, lapCount: 0, bestLapMs: null } : item;
   return {
     ...item,
     durationMs: null,
@@ -128,6 +128,6 @@ export function shownBests(candidates: BestCandidates, isPro: boolean): VehicleB
       (best) => `${best.label} ${best.rollout}`,
       (best) => best.timeMs,
     ),
-    laps: candidates.laps,
+    laps: isPro ? candidates.laps : [],
   };
 }
