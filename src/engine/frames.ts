@@ -1,5 +1,5 @@
 import type { LiveLap } from './laps/types';
-import type { InvalidReason, MeasurementKind } from './results';
+import type { InvalidReason, MeasurementKind, Split } from './results';
 
 /** `idle` is moving, or not yet still for long enough, with no drive being recorded. */
 export type Phase = 'waiting_for_gps' | 'idle' | 'armed' | 'recording';
@@ -58,6 +58,7 @@ export type LiveRun =
       elapsedMs: number;
       distanceM: number;
       marksMs: Partial<Record<MeasurementKind, number>>;
+      splits: Split[];
     }
   | { kind: 'brake'; stage: 'below_entry' | 'above_entry' | 'braking'; distanceM: number };
 
@@ -72,6 +73,8 @@ export interface LiveFrame {
   leanDeg: number | null;
   /** The same object until a peak changes. */
   peaks: Peaks;
+  /** Of the drive in progress, or else the last. */
+  totals: { distanceM: number; topSpeedMps: number };
   hAccM: number | null;
   gpsQuality: GpsQuality;
   calibration: CalibrationState;

@@ -26,6 +26,8 @@ export type InvalidReason =
 export interface Split {
   label: string;
   ms: number;
+  /** The ± band. A provisional split has none. */
+  bandMs?: number;
 }
 
 export interface Measurement {

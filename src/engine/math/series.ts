@@ -1,0 +1,67 @@
+import { clamp, lerp } from './scalar';
+
+/** Values at rising times, joined by straight lines and held beyond the ends. */
+export interface Series {
+  timesS: readonly number[];
+  values: readonly number[];
+}
+
+/** The index at which the stretch that holds `timeS` begins. */
+export function stretchAt(timesS: readonly number[], timeS: number): number {
+  let low = 0;
+  let high = timesS.length - 1;
+  while (high - low > 1) {
+    const middle = (low + high) >> 1;
+    if (timesS[middle] <= timeS) low = middle;
+    else high = middle;
+  }
+  return low;
+}
+
+export function valueAt({ timesS, values }: Series, timeS: number): number {
+  const i = stretchAt(timesS, timeS);
+  const spanS = timesS[i + 1] - timesS[i];
+  if (!(spanS > 0)) return values[i];
+  return lerp(values[i], values[i + 1], clamp((timeS - timesS[i]) / spanS, 0, 1));
+}
+
+/** The mean slope within `reachS` of `timeS`. */
+export function slopeAt(series: Series, timeS: number, reachS: number): number {
+  const fromS = Math.max(timeS - reachS, series.timesS[0]);
+  const toS = Math.min(timeS + reachS, series.timesS[series.timesS.length - 1]);
+  return toS > fromS ? (valueAt(series, toS) - valueAt(series, fromS)) / (toS - fromS) : 0;
+}
+
+/** The running integral, from zero. */
+export function integral({ timesS, values }: Series): Series {
+  const sums = [0];
+  for (let i = 1; i < timesS.length; i++) {
+    sums.push(sums[i - 1] + 0.5 * (values[i] + values[i - 1]) * (timesS[i] - timesS[i - 1]));
+  }
+  return { timesS, values: sums };
+}
+
+/** When the series first rises through `level`, or null if it never does. */
+export function timeOfReaching({ timesS, values }: Series, level: number): number | null {
+  const i = values.findIndex((value) => value >= level);
+  if (i <= 0) return i === 0 ? timesS[0] : null;
+  return lerp(timesS[i - 1], timesS[i], (level - values[i - 1]) / (values[i] - values[i - 1]));
+}
+
+export function median(values: readonly number[]): number {
+  const sorted = Float64Array.from(values).sort();
+  return 0.5 * (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]);
+}
+
+export const mean = (values: readonly number[]): number =>
+  values.reduce((sum, value) => sum + value, 0) / values.length;
+
+/** The item with the lowest cost. */
+export function cheapest<Item>(items: readonly Item[], costOf: (item: Item) => number): Item {
+  const costs = items.map(costOf);
+  return items[Math.max(0, costs.indexOf(Math.min(...costs)))];
+}
+
+/** From `first` to `last`, `step` apart. */
+export const steps = (first: number, last: number, step: number): number[] =>
+  Array.from({ length: Math.floor((last - first) / step + 1e-6) + 1 }, (_, i) => first + i * step);

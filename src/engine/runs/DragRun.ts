@@ -1,0 +1,96 @@
+import type { DriveReport } from '../drives/DriveReport';
+import { NO_PROGRESS, type DriveTracker, type LiveProgress } from '../drives/DriveTracker';
+import type { Estimate } from '../fusion/estimate';
+import type { EngineOptions } from '../options';
+import type { Fix } from '../readings';
+import type { MeasurementKind } from '../results';
+import { DragFinish } from './DragFinish';
+import { measureDrag } from './measureDrag';
+import { measurement } from './measurement';
+import { LiveMarks } from './LiveMarks';
+import { DRAG, START, VALIDITY } from './tuning';
+import { LiveValidity } from './validity';
+
+/** Starts a drag run on a launch from a standstill, and ends it by itself. */
+export class DragRun implements DriveTracker {
+  /** When the next run's green light shows. */
+  greenLightS: number | null = null;
+  private run: { marks: LiveMarks; finish: DragFinish; startS: number } | null = null;
+  private readonly validity = new LiveValidity();
+  private latest: Estimate | null = null;
+  private pushFrames = 0;
+  private lastMovingS = 0;
+
+  constructor(
+    private readonly options: EngineOptions,
+    private readonly report: DriveReport,
+  ) {}
+
+  addFix(fix: Fix): void {
+    this.validity.addFix(fix);
+    // A late speed from before the launch belongs to whatever the vehicle did then.
+    if (!this.run || !this.latest || fix.timeS - this.latest.speedLagS < this.run.startS) return;
+    this.run.finish.addFix(fix, this.latest.speedMps);
+    if (this.run.finish.isOver) this.finish();
+  }
+
+  step(estimate: Estimate, armed: boolean): LiveProgress {
+    const { timeS } = estimate;
+    this.latest = estimate;
+    if (!this.run && this.isLaunch(estimate) && armed) this.start(estimate);
+    if (!this.run) return NO_PROGRESS;
+    const { marks, startS } = this.run;
+    if (!estimate.still) this.lastMovingS = timeS;
+    if (
+      timeS - this.lastMovingS > START.armAfterS / 2 ||
+      timeS - startS > DRAG.longestS ||
+      this.validity.silenceS(timeS) > VALIDITY.gpsGoneS
+    ) {
+      this.finish();
+      return NO_PROGRESS;
+    }
+    const run = marks.advance(timeS, estimate.speedMps);
+    return { run, lap: null, invalidReason: this.validity.faultSince(startS, timeS) };
+  }
+
+  finish(): void {
+    const { run, report, latest } = this;
+    if (!run || !latest) return;
+    this.run = null;
+    if (report.summary.topSpeedMps < DRAG.slowestRunMps) return report.drop();
+    const findings = measureDrag(report.log, {
+      movedOffS: run.startS,
+      rollout: this.options.rollout,
+      greenLightS: this.greenLightS,
+    });
+    const liveMarks = Object.entries(run.marks.marksMs) as [MeasurementKind, number][];
+    const liveFault = this.validity.faultSince(run.startS, latest.timeS);
+    if (findings) {
+      report.end('drag', findings);
+    } else if (liveFault && liveMarks.length > 0) {
+      // GPS missed the run, so all that is left is what the cockpit showed.
+      const measurements = liveMarks.map(([kind, timeMs]) => measurement(kind, false, { timeMs }));
+      report.end('drag', { measurements, invalidReason: liveFault });
+    } else {
+      return report.drop();
+    }
+    this.greenLightS = null;
+    report.log.forgetBefore(latest.timeS - START.armAfterS);
+  }
+
+  private isLaunch({ longG, latG, speedMps }: Estimate): boolean {
+    const scale = START.scaleBySensitivity[this.options.sensitivity];
+    const isPushed = Math.hypot(longG ?? 0, latG ?? 0) > START.triggerG * scale;
+    this.pushFrames = isPushed ? this.pushFrames + 1 : 0;
+    return this.pushFrames >= START.pushFrames || speedMps > START.triggerSpeedMps * scale;
+  }
+
+  private start({ timeS, movedOffS, still }: Estimate): void {
+    const startS = still ? timeS : Math.min(movedOffS, timeS);
+    const marks = new LiveMarks(startS, this.options.rollout);
+    this.run = { marks, finish: new DragFinish(), startS };
+    this.lastMovingS = timeS;
+    this.validity.reset();
+    this.report.start(startS);
+  }
+}

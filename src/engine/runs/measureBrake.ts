@@ -1,0 +1,36 @@
+import type { ReadingLog } from '../input/ReadingLog';
+import { slopeAt, timeOfReaching, valueAt } from '../math/series';
+import { measurement } from './measurement';
+import { runFindings, type RunFindings } from './runFindings';
+import { RunFit } from './smoothing/RunFit';
+import { cutWindow } from './smoothing/window';
+import { BAND_SIGMAS, BRAKE } from './tuning';
+
+/** The smoothed result of the last stop in the log. Null when it began under the entry speed. */
+export function measureBrake(log: ReadingLog, entrySpeedMps: number): RunFindings | null {
+  const window = cutWindow(log.clean(), {
+    direction: -1,
+    reachesMps: 0.7 * entrySpeedMps,
+    earliestS: -Infinity,
+    longestS: BRAKE.runUpS,
+  });
+  if (!window) return null;
+  // The fit runs backward from the stop, so the entry is the first time at that speed.
+  const fit = new RunFit(window);
+  const entryS = timeOfReaching(fit.speedMps, entrySpeedMps);
+  if (entryS === null) return null;
+  const stopS = fit.onset.timeS;
+  const decelMps2 = Math.max(0.3, slopeAt(fit.speedMps, entryS, 0.15));
+  const endS = Math.min(entryS + BRAKE.shownBeforeEntryS, fit.speedMps.timesS.at(-1) ?? entryS);
+  const findings = runFindings(fit, log, entryS, endS);
+  const entrySigmaS = fit.errorAt(entryS, 1, 0) / decelMps2;
+  const brake = measurement('brake', findings.invalidReason === null, {
+    entrySpeedMps,
+    distanceM: valueAt(fit.distanceM, entryS) - valueAt(fit.distanceM, stopS),
+    // Too high a speed moves the entry closer to the stop, against the distance that it adds.
+    distanceBandM: BAND_SIGMAS * fit.errorAt(entryS, -entrySpeedMps / decelMps2, 1),
+    timeMs: Math.round(1000 * (entryS - stopS)),
+    timeBandMs: Math.ceil(1000 * BAND_SIGMAS * Math.hypot(entrySigmaS, fit.onset.sigmaS)),
+  });
+  return { ...findings, measurements: [brake] };
+}

@@ -1,0 +1,42 @@
+import { summarise } from '../drives/SampleSummary';
+import type { ReadingLog } from '../input/ReadingLog';
+import { valueAt } from '../math/series';
+import type { DriveResult, InvalidReason } from '../results';
+import { slopeOf } from './slope';
+import type { RunFit } from './smoothing/RunFit';
+import { fixesOf } from './smoothing/window';
+import { BAND_SIGMAS, VALIDITY } from './tuning';
+import { gpsFaultBetween } from './validity';
+
+export type RunFindings = Omit<DriveResult, 'mode' | 'course' | 'laps'>;
+
+/** What drag and brake results share. The run is judged to `lastMarkS` and kept to `endS`. */
+export function runFindings(
+  fit: RunFit,
+  log: ReadingLog,
+  lastMarkS: number,
+  endS: number,
+): Omit<RunFindings, 'measurements'> {
+  const fixes = fixesOf(log.clean());
+  const [stillS, markS] = [fit.clockS(fit.onset.timeS), fit.clockS(lastMarkS)];
+  const [fromS, toS] = [Math.min(stillS, markS), Math.max(stillS, markS)];
+  const hasSpeeds = fixes.some(({ timeS, speedMps }) => timeS > fromS && speedMps !== null);
+  const faults: [boolean, InvalidReason][] = [
+    [fit.sensorsDisagree, 'sensors_disagree'],
+    [!hasSpeeds && !fit.usesMotion, 'no_gps_speed'],
+    [BAND_SIGMAS * fit.onset.sigmaS > VALIDITY.widestStartBandS, 'unclear_start'],
+  ];
+  const invalidReason = log.clockJumpedBetween(fromS - VALIDITY.clockMarginS, Infinity)
+    ? 'clock_jump'
+    : (gpsFaultBetween(fixes, fromS, toS) ?? faults.find(([applies]) => applies)?.[1] ?? null);
+  const smoothedSamples = fit.samplesUntil(endS, fixes);
+  const direction = stillS < markS ? 1 : -1;
+  return {
+    ...summarise(smoothedSamples),
+    ...slopeOf(fit, valueAt(fit.distanceM, lastMarkS), direction),
+    startS: direction > 0 ? stillS : fit.clockS(endS),
+    invalidReason,
+    motionUse: fit.motionUseUntil(lastMarkS),
+    smoothedSamples,
+  };
+}

@@ -1,0 +1,118 @@
+import { clamp } from '../../math/scalar';
+import { integral, slopeAt, steps, stretchAt, valueAt, type Series } from '../../math/series';
+import type { MotionUse, Sample } from '../../results';
+import { motionUseOf } from '../../drives/DriveReport';
+import type { Fix } from '../../readings';
+import { FRAME_PERIOD_S, GRAVITY_MPS2 } from '../../units';
+import { fitGpsOnly } from './fitGpsOnly';
+import { fitWithMotion, isCoherent } from './fitWithMotion';
+import { STATE } from './model';
+import type { Onset } from './onset';
+import type { Path } from './path';
+import type { Pass } from './refine';
+import type { RunWindow } from './window';
+
+/** Stored G values are means over this much time each way. */
+const G_REACH_S = 0.1;
+
+/** A smoothed run and its uncertainty, in window time and measured from the standstill. */
+export class RunFit {
+  readonly speedMps: Series;
+  readonly distanceM: Series;
+  readonly onset: Onset;
+  /** The motion readings contradicted GPS, so the fit is from GPS alone. */
+  readonly sensorsDisagree: boolean;
+  private readonly pass: Pass;
+
+  constructor(private readonly window: RunWindow) {
+    const withMotion = fitWithMotion(window);
+    this.sensorsDisagree = withMotion !== null && !isCoherent(withMotion.pass);
+    const { pass, onset } = withMotion && !this.sensorsDisagree ? withMotion : fitGpsOnly(window);
+    this.pass = pass;
+    this.onset = onset;
+    // Past the last fix, the fit would only be a guess.
+    const { waypoints } = window;
+    const lags = [pass.guess.speedLagS, pass.guess.positionLagS];
+    const endS = waypoints[waypoints.length - 1].timeS - Math.min(...lags);
+    const count = Math.max(2, stretchAt(pass.guess.speedMps.timesS, endS) + 2);
+    const cut = ({ timesS, values }: Series): Series => ({
+      timesS: timesS.slice(0, count),
+      values: values.slice(0, count),
+    });
+    this.speedMps = cut(pass.guess.speedMps);
+    this.distanceM = cut(pass.guess.distanceM);
+  }
+
+  get path(): Path {
+    return this.pass.problem.path;
+  }
+
+  get usesMotion(): boolean {
+    return this.pass.problem.carrier.sensed !== null;
+  }
+
+  /** Window time on the engine's clock. Without motion readings, the positions are that clock. */
+  clockS(timeS: number): number {
+    const shiftS = this.usesMotion ? 0 : this.pass.guess.positionLagS;
+    return this.window.originS + this.window.direction * (timeS + shiftS);
+  }
+
+  /** How unsure `clockS` is. */
+  get clockSigmaS(): number {
+    return this.usesMotion ? 0 : this.sigmaAt(0, [[STATE.positionLagS, 1]]);
+  }
+
+  /** The standard deviation of `speedWeight` × speed + `distanceWeight` × distance. */
+  errorAt(timeS: number, speedWeight: number, distanceWeight: number): number {
+    return this.sigmaAt(timeS, [
+      [STATE.speedMps, speedWeight],
+      [STATE.distanceM, distanceWeight],
+    ]);
+  }
+
+  motionUseUntil(endS: number): MotionUse {
+    const sensedS = this.pass.problem.carrier.sensed?.untilS ?? this.onset.timeS;
+    return motionUseOf((sensedS - this.onset.timeS) / (endS - this.onset.timeS));
+  }
+
+  /** The 20 Hz samples from the standstill to `endS`, in the order in which they were driven. */
+  samplesUntil(endS: number, fixes: readonly Fix[]): Sample[] {
+    const { direction, plane } = this.window;
+    const { guess, problem } = this.pass;
+    const { sensed } = problem.carrier;
+    const sidewaysMps = sensed && integral(sensed.sidewaysMps2);
+    const offsetM = guess.pathOffsetM?.values[0] ?? 0;
+    const fixTimesS = fixes.map((fix) => fix.timeS);
+    const timesS = steps(this.onset.timeS, endS, FRAME_PERIOD_S);
+    return (direction > 0 ? timesS : timesS.reverse()).map((timeS, i) => {
+      const { eastM, northM } = this.path.pointAt(valueAt(this.distanceM, timeS) + offsetM);
+      const gOf = (speed: Series | null, sign: number): number | null =>
+        speed && sensed && timeS <= sensed.untilS
+          ? (sign * slopeAt(speed, timeS, G_REACH_S)) / GRAVITY_MPS2
+          : null;
+      return {
+        tMs: Math.round(i * FRAME_PERIOD_S * 1000),
+        lat: plane.lat(northM),
+        lon: plane.lon(eastM),
+        speedMps: Math.max(0, valueAt(this.speedMps, timeS)),
+        hAccM: fixes[stretchAt(fixTimesS, this.clockS(timeS))].hAccM,
+        longG: gOf(this.speedMps, direction),
+        latG: gOf(sidewaysMps, -direction),
+        leanDeg: null,
+      };
+    });
+  }
+
+  private sigmaAt(timeS: number, weights: [state: number, weight: number][]): number {
+    const { epochsS } = this.pass.problem;
+    const nearest = Math.round((timeS - epochsS[0]) / (epochsS[1] - epochsS[0]));
+    const epoch = clamp(nearest, 0, epochsS.length - 1);
+    let variance = 0;
+    for (const [a, weightA] of weights) {
+      for (const [b, weightB] of weights) {
+        variance += weightA * weightB * this.pass.smoothed.covariance(epoch, a, b);
+      }
+    }
+    return Math.sqrt(Math.max(0, variance));
+  }
+}

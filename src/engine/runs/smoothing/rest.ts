@@ -1,0 +1,138 @@
+import { median, valueAt, type Series } from '../../math/series';
+import {
+  across,
+  length,
+  meanVector,
+  minus,
+  plus,
+  plusScaled,
+  unit,
+  ZERO,
+  type Vector,
+} from '../../math/vector';
+import { STILL_SPEED_MPS } from '../../fusion/tuning';
+import { searchLag } from './lagSearch';
+import { LAG, REST } from './tuning';
+import type { Jolt, RunWindow } from './window';
+
+/** The standstill that a run leaves from, which says where "down" is. */
+export interface Rest {
+  fromS: number;
+  toS: number;
+  count: number;
+  forceMps2: Vector;
+  turnRateRadS: Vector;
+  /** When the vehicle is clearly under way, and the level direction in which it left. */
+  underWayS: number;
+  heading: Vector;
+}
+
+const between = (jolts: Jolt[], fromS: number, toS: number): Jolt[] =>
+  jolts.filter(({ timeS }) => timeS >= fromS && timeS <= toS);
+
+/**
+ * Steady readings may as well be steady acceleration or a creep, so each steady stretch is tried
+ * as the standstill and held against GPS. Null when none fits.
+ */
+export function findRest(window: RunWindow): Rest | null {
+  const jolts = between(window.jolts, -REST.searchS, REST.compareS + LAG.longestS);
+  const trials = steadyStretches(jolts).flatMap((stretch) => tryRest(window, jolts, stretch) ?? []);
+  const bestMps = Math.min(...trials.map((trial) => trial.misfitMps));
+  const fitting = trials.filter((trial) => trial.misfitMps < 1.5 * bestMps + 0.5);
+  let chosen = fitting.at(0);
+  for (const trial of fitting.slice(1)) {
+    if (chosen && !isRolling(window, trial, chosen.speed)) chosen = trial;
+  }
+  return chosen?.rest ?? null;
+}
+
+interface Trial {
+  rest: Rest;
+  speed: Series;
+  lagS: number;
+  misfitMps: number;
+}
+
+/** Both the readings since an earlier standstill and GPS must say so, as each errs by itself. */
+function isRolling(window: RunWindow, { rest, lagS }: Trial, earlier: Series): boolean {
+  const during = window.waypoints.filter(
+    ({ timeS }) => timeS - lagS < rest.toS && timeS - lagS > Math.max(rest.fromS, rest.toS - 2),
+  );
+  return (
+    valueAt(earlier, rest.toS) > 2 * STILL_SPEED_MPS &&
+    during.every((waypoint) => waypoint.roughSpeedMps > STILL_SPEED_MPS)
+  );
+}
+
+function tryRest(window: RunWindow, jolts: Jolt[], [fromS, toS]: number[]): Trial | null {
+  const resting = between(jolts, Math.max(fromS, toS - REST.longestS), toS - REST.marginS);
+  if (resting.length < 2) return null;
+  const forceMps2 = meanVector(resting.map((jolt) => jolt.forceMps2));
+  const up = unit(forceMps2);
+  const following = jolts.filter(({ timeS }) => timeS >= toS - REST.marginS);
+  const velocities = [ZERO];
+  following.slice(1).forEach((jolt, i) => {
+    const pushMps2 = across(jolt.forceMps2, up);
+    velocities.push(plusScaled(velocities[i], pushMps2, jolt.timeS - following[i].timeS));
+  });
+  const speed = { timesS: following.map((jolt) => jolt.timeS), values: velocities.map(length) };
+  const underWay = speed.values.findIndex((speedMps) => speedMps > REST.underWayMps);
+  if (underWay < 0) return null;
+  const later = following.findLastIndex(({ timeS }) => timeS < following[underWay].timeS + 0.5);
+  const rest = {
+    fromS: resting[0].timeS,
+    toS: resting[resting.length - 1].timeS,
+    count: resting.length,
+    forceMps2,
+    turnRateRadS: meanVector(resting.map((jolt) => jolt.turnRateRadS)),
+    underWayS: following[underWay].timeS,
+    heading: unit(velocities[later]),
+  };
+  return { rest, speed, ...searchLag(window, speed) };
+}
+
+/** The spans of time in which the mean force holds still. */
+function steadyStretches(jolts: Jolt[]): number[][] {
+  if (jolts.length < 4) return [];
+  const sums = [ZERO];
+  jolts.forEach((jolt, i) => sums.push(plus(sums[i], jolt.forceMps2)));
+  const meanOf = (from: number, to: number): Vector =>
+    plusScaled(ZERO, minus(sums[to], sums[from]), 1 / (to - from));
+  const changes = jolts
+    .slice(1)
+    .map((jolt, i) => length(minus(jolt.forceMps2, jolts[i].forceMps2)));
+  const periodS = median(
+    jolts.slice(-40, -1).map((_, i) => jolts.at(-1 - i)!.timeS - jolts.at(-2 - i)!.timeS),
+  );
+  const block = Math.max(1, Math.round(REST.blockS / periodS));
+
+  const stretches: number[][] = [];
+  let first = 0;
+  for (let i = block; i + block <= jolts.length + 1; i++) {
+    const from = Math.max(first, i - 8 * block);
+    if (i - first < block) continue;
+    const isEnd = i + block > jolts.length;
+    // The median change between readings is 2.2 times one axis' noise.
+    const noiseMps2 = median(changes.slice(Math.max(0, i - 4 * block), i - 1)) / 2.2 || 0;
+    const limitMps2 = REST.steadyMps2 + 3.5 * noiseMps2 * Math.sqrt(1 / block + 1 / (i - from));
+    const isGap = jolts[i].timeS - jolts[i - 1].timeS > 2 * REST.blockS;
+    if (!isEnd && !isGap && length(minus(meanOf(i, i + block), meanOf(from, i))) < limitMps2)
+      continue;
+    // The change lies somewhere in the block ahead.
+    let last = i - 1;
+    const reference = meanOf(from, i);
+    const singleLimitMps2 = REST.steadyMps2 + 3 * noiseMps2;
+    while (
+      !isGap &&
+      last + 1 < Math.min(i + block, jolts.length) &&
+      length(minus(jolts[last + 1].forceMps2, reference)) < singleLimitMps2
+    ) {
+      last += 1;
+    }
+    if (jolts[last].timeS - jolts[first].timeS >= REST.shortestS) {
+      stretches.push([jolts[first].timeS, jolts[last].timeS]);
+    }
+    first = last + 2;
+  }
+  return stretches.filter(([, toS]) => toS < LAG.longestS);
+}

@@ -1,0 +1,111 @@
+export const WINDOW = {
+  /** A reported speed under this may be a phone's idea of standing still. */
+  stillReportMps: 1,
+  /** A reported speed over this is surely movement. */
+  movingReportMps: 3,
+  /** A speed this far from both of its neighbours, on the same side, is wild. */
+  wildSpeedMps: 6,
+  /** A position that adds this much to the path between its neighbours is wild. */
+  wildDetourM: 10,
+  /** Long enough that position noise does not lengthen the path. */
+  pathLegM: 25,
+  /** Faster motion readings are averaged down to this period. */
+  shortestMotionPeriodS: 0.025,
+  /** After a longer silence the gyroscope has lost track of the tilt. */
+  longestMotionGapS: 0.6,
+  /** Positions from the standstill place the start. Older ones have drifted. */
+  restPositionsS: 2.5,
+};
+
+export const LAG = {
+  shortestS: -0.3,
+  longestS: 2.5,
+  typicalS: 0.6,
+  sigmaS: 0.8,
+  /**
+   * Most receivers stamp positions truly, a phone's clocks add a little, and some phones filter
+   * positions as they do speeds. The fit weighs the three by the evidence.
+   */
+  position: [
+    { share: 0.5, sigmaS: 0.008 },
+    { share: 0.25, sigmaS: 0.08 },
+    { share: 0.25, sigmaS: 0.8 },
+  ],
+  /** Time constants to try for a receiver that smooths its speed rather than delaying it. */
+  smoothingS: [0, 0.35, 0.7],
+};
+
+export const REST = {
+  searchS: 20,
+  blockS: 0.25,
+  /** Blocks within this of each other, plus their noise, are steady. */
+  steadyMps2: 0.1,
+  shortestS: 0.5,
+  longestS: 3,
+  /** Left out at the end, where the launch may have begun. */
+  marginS: 0.1,
+  /** How far each candidate's speed is followed and held against GPS. */
+  compareS: 3.5,
+  /** The onset is sought before the speed passes this. */
+  underWayMps: 0.4,
+};
+
+export const ONSET = {
+  beforeS: 0.35,
+  afterS: 0.45,
+  stepS: 0.004,
+  /** Rise times to try, from a dumped clutch to a gentle one. */
+  riseS: [0.03, 0.05, 0.07, 0.09, 0.115, 0.145, 0.18, 0.23, 0.3, 0.45, 0.7, 1.2],
+  /** No launch follows a formula: the misfit allowed, as a share of the acceleration. */
+  misfitShare: 0.025,
+  floorS: 0.003,
+  /** Without motion readings, how fast a launch is taken to build, and a stop to end. */
+  typicalRiseS: 0.12,
+  stopRiseS: 0.02,
+};
+
+/** Standard deviations before the run has been seen. */
+export const PRIOR = {
+  accelScale: 0.012,
+  /** What the mean at rest leaves of the gyroscope's bias. */
+  gyroBiasRadS: 0.0003,
+  /** Gravity that body pitch leaks, as a share of the acceleration. */
+  pitchShare: 0.035,
+  pitchShareSigma: 0.035,
+  unknownAccelMps2: 3,
+  pathScale: 0.0005,
+};
+
+/**
+ * The noise to expect, and how many observations that guess is worth. Each run rescales them from
+ * its own residuals.
+ */
+export const NOISE = {
+  speed: { sigma: 0.1, worth: 2 }, // m/s a fix
+  position: { sigma: 0.4, worth: 3 }, // m a fix
+  positionDrift: { sigma: 0.2, worth: 4 }, // m/√s
+  accelerometer: { sigma: 1, worth: 12 }, // × what the readings' own scatter says
+  gyroscope: { sigma: 1, worth: 12 }, // likewise
+  roadSlope: { sigma: 0.0003, worth: 1.5 }, // rad/√m
+  bodyPitch: { sigma: 0.003, worth: 6 }, // rad
+  jerk: { sigma: 1.2, worth: 3 }, // m/s²/√s, without motion readings
+  gearChange: { sigma: 0.35, worth: 3 }, // m/s/√s, likewise
+};
+
+export const FIT = {
+  /** A phone that repeats its speeds also scatters them. */
+  repeatingSpeedSigmaMps: 0.55,
+  repeatingShare: 0.1,
+  epochs: 120,
+  shortestEpochS: 0.1,
+  pitchEveryS: 0.5,
+  /** Passes before and after the lags' hypotheses are weighed. */
+  openPasses: 4,
+  closingPasses: 2,
+  outlierSigmas: 3.5,
+  /** Tilt and forward axis are only so right, so turning leaks into the speed. */
+  turnLeakRad: 0.02,
+  /** Motion readings that need more noise than this to agree with GPS are not believed. */
+  worstNoiseScale: 9,
+  worstSpeedScatterMps: 1.5,
+};

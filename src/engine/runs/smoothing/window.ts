@@ -1,0 +1,144 @@
+import { forceOf, turnRateOf } from '../../input/MotionAverager';
+import type { CleanReading } from '../../input/ReadingGate';
+import { LocalPlane } from '../../math/LocalPlane';
+import { mean, median } from '../../math/series';
+import { meanVector, scaled, type Vector } from '../../math/vector';
+import type { Fix } from '../../readings';
+import { WINDOW } from './tuning';
+
+export interface Jolt {
+  timeS: number;
+  forceMps2: Vector;
+  turnRateRadS: Vector;
+}
+
+export interface Waypoint {
+  timeS: number;
+  eastM: number;
+  northM: number;
+  altM: number | null;
+  /** Null when missing, wild or a repeat of the last. */
+  speedMps: number | null;
+  /** The reported speed or else the positions', good enough to find the run by. */
+  roughSpeedMps: number;
+}
+
+/**
+ * A run's readings, timed from its first clear movement away from the standstill. A stop is a
+ * launch with time running backward, so one fit serves both.
+ */
+export interface RunWindow {
+  /** +1 for a launch and −1 for a stop. */
+  direction: 1 | -1;
+  /** The engine's time at the window's zero. */
+  originS: number;
+  plane: LocalPlane;
+  waypoints: Waypoint[];
+  jolts: Jolt[];
+  /** The share of moving fixes that repeat the last speed. */
+  repeatShare: number;
+}
+
+export interface WindowRequest {
+  direction: 1 | -1;
+  /** The run is the last to reach this speed. */
+  reachesMps: number;
+  /** The standstill is sought no further back than this, on the engine's clock. */
+  earliestS: number;
+  longestS: number;
+}
+
+export const fixesOf = (readings: readonly CleanReading[]): Fix[] =>
+  readings.filter((reading) => reading.kind === 'fix').sort((a, b) => a.timeS - b.timeS);
+
+/** Null when GPS shows no such run. */
+export function cutWindow(readings: CleanReading[], request: WindowRequest): RunWindow | null {
+  const { direction } = request;
+  const fixes = withoutStaleFixes(fixesOf(readings));
+  const roughMps = roughSpeeds(fixes);
+  let edge = roughMps.findLastIndex((speedMps) => speedMps >= request.reachesMps);
+  if (edge < 0) return null;
+  const fastest = edge;
+  const isUnderWay = (i: number): boolean =>
+    roughMps[i] >= WINDOW.stillReportMps && fixes[i].timeS >= request.earliestS;
+  while (isUnderWay(edge - direction)) edge -= direction;
+  while (edge !== fastest && roughMps[edge] < WINDOW.movingReportMps) edge += direction;
+  let end = fastest;
+  while (isUnderWay(end + direction)) end += direction;
+
+  const originS = fixes[edge].timeS;
+  const plane = new LocalPlane(fixes[edge].lat, fixes[edge].lon);
+  const lastS = Math.min(request.longestS, direction * (fixes[end].timeS - originS) + 3);
+  const isRepeat = (i: number): boolean => fixes[i].speedMps === fixes[i - 1]?.speedMps;
+  const waypoints = fixes.map(({ timeS, lat, lon, altM, speedMps }, i) => ({
+    timeS: direction * (timeS - originS),
+    eastM: plane.eastM(lon),
+    northM: plane.northM(lat),
+    altM,
+    speedMps: isRepeat(i) || isWild(fixes, i) ? null : speedMps,
+    roughSpeedMps: roughMps[i],
+  }));
+  const moving = fixes.flatMap((fix, i) => ((fix.speedMps ?? 0) > 1 ? [Number(isRepeat(i))] : []));
+  const inOrder = <Item extends { timeS: number }>(items: Item[]): Item[] =>
+    items.filter((item) => item.timeS <= lastS).sort((a, b) => a.timeS - b.timeS);
+  const jolts = readings
+    .filter((reading) => reading.kind === 'motion')
+    .map((motion) => ({
+      timeS: direction * (motion.timeS - originS),
+      forceMps2: forceOf(motion),
+      turnRateRadS: scaled(turnRateOf(motion), direction),
+    }));
+  return {
+    direction,
+    originS,
+    plane,
+    waypoints: inOrder(waypoints),
+    jolts: thinned(inOrder(jolts)),
+    repeatShare: moving.length > 0 ? mean(moving) : 0,
+  };
+}
+
+/** A moving vehicle's fix in the very same place is an old fix with a new time. */
+const withoutStaleFixes = (fixes: Fix[]): Fix[] =>
+  fixes.filter(
+    (fix, i) =>
+      (fix.speedMps ?? 0) < WINDOW.movingReportMps ||
+      fix.lat !== fixes[i - 1]?.lat ||
+      fix.lon !== fixes[i - 1]?.lon,
+  );
+
+function isWild(fixes: Fix[], i: number): boolean {
+  const [before, here, after] = [i - 1, i, i + 1].map((j) => fixes[j]?.speedMps ?? null);
+  if (before === null || here === null || after === null) return false;
+  return Math.abs(here - median([before, here, after])) > WINDOW.wildSpeedMps;
+}
+
+function roughSpeeds(fixes: Fix[]): number[] {
+  const speeds = fixes.map((fix, i) => {
+    if (fix.speedMps !== null) return fix.speedMps;
+    let [from, to] = [i, i];
+    while (from > 0 && fix.timeS - fixes[from].timeS < 0.9) from -= 1;
+    while (to < fixes.length - 1 && fixes[to].timeS - fix.timeS < 0.9) to += 1;
+    const plane = new LocalPlane(fixes[from].lat, fixes[from].lon);
+    const chordM = Math.hypot(plane.eastM(fixes[to].lon), plane.northM(fixes[to].lat));
+    return chordM / (fixes[to].timeS - fixes[from].timeS || 1);
+  });
+  return speeds.map((speed, i) => median([speeds[i - 1] ?? speed, speed, speeds[i + 1] ?? speed]));
+}
+
+function thinned(jolts: Jolt[]): Jolt[] {
+  const periodS = median(jolts.slice(1).map((jolt, i) => jolt.timeS - jolts[i].timeS));
+  if (!(periodS < 0.8 * WINDOW.shortestMotionPeriodS)) return jolts;
+  const binOf = (jolt: Jolt): number =>
+    Math.floor(jolt.timeS / WINDOW.shortestMotionPeriodS + 0.01);
+  const bins: Jolt[][] = [];
+  jolts.forEach((jolt, i) => {
+    if (i === 0 || binOf(jolt) !== binOf(jolts[i - 1])) bins.push([]);
+    bins[bins.length - 1].push(jolt);
+  });
+  return bins.map((bin) => ({
+    timeS: mean(bin.map((jolt) => jolt.timeS)),
+    forceMps2: meanVector(bin.map((jolt) => jolt.forceMps2)),
+    turnRateRadS: meanVector(bin.map((jolt) => jolt.turnRateRadS)),
+  }));
+}
