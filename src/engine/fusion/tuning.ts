@@ -38,3 +38,149 @@ export const PEAKS = {
   /** Slower than this, a bike is on its stand or being wheeled about. */
   slowestLeanMps: 3,
 };
+
+export const MOTION = {
+  /** After a longer silence the gyroscope has lost track of the tilt. */
+  longestGapS: 0.7,
+  /** Enough steps to find the attitude from while driving. */
+  keptS: 9,
+  /** Share of a new step in the running noise levels. */
+  noiseGain: 0.04,
+  quietestMps2: 0.02,
+  quietestRadS: 0.0005,
+  /** Steady: each block's mean is within this of the whole's, plus its noise. */
+  blockS: 0.25,
+  steadyMps2: 0.1,
+  steadyRadS: 0.015,
+};
+
+export const CALIBRATION = {
+  durationS: 2,
+  /** Phones show some speed for a while after stopping. */
+  stillReportMps: 0.9,
+  /** Beyond these the phone is not at rest, or its sensors are broken. */
+  gravityErrorMps2: 0.6,
+  gyroBiasRadS: 0.12,
+  /** At rest, a tilt this far from the filter's means that the phone moved unseen. */
+  tiltErrorMps2: 0.8,
+};
+
+export const ALIGNMENT = {
+  windowS: 5.5,
+  fewestFixes: 4,
+  longestLagS: 2,
+  lagStepS: 0.125,
+  /** The changes in acceleration that reveal "forward", as a root sum of squares. */
+  leastVarietyMps2: 1.2,
+  worstMisfitShare: 0.3,
+  retryS: 0.9,
+  /** Sensors that keep failing are tried less and less often, up to this. */
+  longestBackOffS: 60,
+  /** A filter that lasted this long was right, and the phone has merely moved. */
+  provenS: 20,
+  tiltSigmaRad: 0.05,
+  yawSigmaRad: 0.12,
+  gyroBiasSigmaRadS: 0.01,
+};
+
+/** The live filter's starting uncertainty and random change, as standard deviations. */
+export const NAVIGATOR = {
+  accelBiasMps2: 0.08,
+  accelScale: 0.01,
+  accelBiasWalk: 0.002, // m/s²/√s
+  gyroBiasWalk: 0.00008, // rad/s/√s
+  /** Scale and axis errors, which grow with the signal. */
+  accelErrorShare: 0.006, // √s
+  turnErrorShare: 0.006, // √s
+  lagWalk: 0.002, // s/√s
+  /** Past velocities kept as states, so that a late speed corrects the time it was true at. */
+  snapshots: 5,
+  snapshotEveryS: 0.6,
+  historyS: 8,
+  /** The covariance moves on at least this rarely; it changes slowly and costs the most. */
+  covarianceEveryS: 0.18,
+};
+
+export const GPS_AIDING = {
+  speedLagS: 0.6,
+  speedLagSigmaS: 0.5,
+  positionLagSigmaS: 0.2,
+  shortestLagS: -0.3,
+  longestLagS: 2.5,
+  /** Each noise level's first guess, floor and ceiling. */
+  speedMps: [0.18, 0.03, 2],
+  sidewaysMps: [0.25, 0.08, 4],
+  positionM: [0.6, 0.1, 15],
+  driftMPerRootS: [0.25, 0.1, 4],
+  /** A phone that repeats its speeds also scatters them. */
+  repeatingSpeedMps: 0.5,
+  /** A fix further out than this has less and less say. */
+  outlierSigmas: 3,
+  /** Under this a receiver reports zero, or what is left of its last speed. */
+  slowestSpeedMps: 0.9,
+  slowestHeadingMps: 3,
+  /** Without headings, north is found from this much travel. */
+  headingBaselineM: 12,
+  northSigmaRad: 0.15,
+  /** The flat-Earth plane moves along before its error shows. */
+  planeReachM: 2000,
+  /** Disagreeing with GPS by this much, for this long, ends the filter. */
+  lostMps: 3,
+  lostS: 1.9,
+  lostWhileStillS: 4.5,
+  /** Without a fix, the integrated speed is not worth showing for longer. */
+  longestBlindS: 25,
+};
+
+export const STANDSTILL = {
+  steadyS: 0.5,
+  /** However unsure the filter is, a steady vehicle faster than this is rolling. */
+  fastestMps: 1.5,
+  pushMps2: 0.15,
+  turnRateRadS: 0.04,
+  /** GPS has caught up with a stop after this long, and then overrules the filter's speed. */
+  reportedS: 2.8,
+  leaveMps: 0.08,
+  speedSigmaMps: 0.015,
+  /** The last frame with less push than this is taken as the start of movement. */
+  movedOffMps2: 0.5,
+};
+
+export const MOUNT = {
+  learnAboveMps: 2.5,
+  sigmaRad: 0.08,
+  walk: 0.001, // rad/√s
+  everyS: 0.5,
+  /** How far travel strays from the long axis: always, and for each m/s² of acceleration. */
+  slipRad: [0.02, 0.012],
+  pitchRad: [0.008, 0.004],
+  /** The phone may sit this far from the point that the vehicle turns about. */
+  leverM: 1.5,
+  steepestSlope: 0.12,
+  /** Travel this far off the axis, for this long, means that the phone has slipped. */
+  slippedRad: 0.25,
+  slippedS: 2.5,
+  /** Nobody reverses this fast, so "forward" was learned backward. */
+  fastestReverseMps: 7,
+};
+
+export const LEAN = {
+  /** Near upright, the balance formula is exact whatever the tyres' width. */
+  uprightRad: 0.15,
+  /** The weight of the tilt at rest, which may be the side stand's, and of the longest memory. */
+  restWeight: 3,
+  fullWeight: 600,
+  /** An error that averages more than this means that the phone has slipped. */
+  slippedRad: 0.2,
+};
+
+export const G_METER = {
+  /** A change within this many noise levels is smoothed; a larger one is shown at once. */
+  jumpSigmas: 2.6,
+  /** How much the true acceleration changes in a frame, when nothing sudden happens. */
+  changeMps2: 0.2,
+  /** At least this share of a change shows each frame, so half of a step shows in two. */
+  lowestGain: 0.3,
+  /** Slower than this, G is along the vehicle's axis rather than its path. */
+  pathAboveMps: 3,
+};

@@ -1,0 +1,161 @@
+import type { MotionStep } from '../../input/MotionAverager';
+import { dot, levelLength, plusScaled, scaled, unit, type Vector } from '../../math/vector';
+import type { DriveMode } from '../../options';
+import type { Fix } from '../../readings';
+import { GRAVITY_MPS2, RAD_PER_DEG } from '../../units';
+import type { Estimate } from '../estimate';
+import type { MotionWindow } from '../MotionWindow';
+import { CALIBRATION, G_METER, GPS_AIDING, STILL_SPEED_MPS } from '../tuning';
+import type { Compass } from './Compass';
+import { GSmoother } from './GSmoother';
+import { LeanGauge } from './LeanGauge';
+import { Mount } from './Mount';
+import { Navigator, type NavigatorStart } from './Navigator';
+import { PositionAiding } from './PositionAiding';
+import type { Receiver } from './Receiver';
+import { SpeedAiding } from './SpeedAiding';
+import { Standstill } from './Standstill';
+
+/** One life of the live filter: from a known attitude until it loses track. */
+export class InertialFilter {
+  readonly startS: number;
+  private readonly navigator: Navigator;
+  private readonly speeds: SpeedAiding;
+  private readonly positions: PositionAiding;
+  private readonly standstill: Standstill;
+  private readonly mount: Mount;
+  private readonly lean: LeanGauge;
+  private readonly along = new GSmoother();
+  private readonly rightward = new GSmoother();
+  private leanRad = 0;
+  private lastFixS: number;
+  private reportedStillSinceS: number | null = null;
+  private disagreeingSinceS: number | null = null;
+  private disagreesWithGps = false;
+
+  /** A filter that starts with a compass starts on the move. */
+  constructor(
+    start: NavigatorStart,
+    compass: Compass | null,
+    private readonly receiver: Receiver,
+    private readonly motion: MotionWindow,
+  ) {
+    this.startS = this.lastFixS = start.timeS;
+    this.navigator = new Navigator(start);
+    this.speeds = new SpeedAiding(this.navigator, receiver);
+    this.positions = new PositionAiding(this.navigator, receiver);
+    this.positions.compass = compass;
+    this.standstill = new Standstill(this.navigator, compass ? null : start.timeS);
+    this.mount = new Mount(this.navigator);
+    this.lean = new LeanGauge(start.attitude[2]);
+  }
+
+  get knowsForward(): boolean {
+    return this.mount.ahead !== null;
+  }
+
+  get isLost(): boolean {
+    const isBlind = !this.still && this.navigator.timeS - this.lastFixS > GPS_AIDING.longestBlindS;
+    const isBroken = !Number.isFinite(levelLength(this.navigator.velocityMps));
+    return this.disagreesWithGps || this.standstill.isContradicted || isBlind || isBroken;
+  }
+
+  private get still(): boolean {
+    return this.standstill.sinceS !== null;
+  }
+
+  /** Hands the lag on to the next filter, with room for it to have been misled. */
+  bequeathLag(): void {
+    if (this.speeds.lagVariance > 0.1 ** 2) return;
+    this.receiver.speedLag = { meanS: this.speeds.lagS, variance: 0.2 ** 2 };
+  }
+
+  addMotion(step: MotionStep, mode: DriveMode): void {
+    const { navigator } = this;
+    const tookSnapshot = navigator.advance(step, this.motion);
+    const reportedStillS = this.lastFixS - (this.reportedStillSinceS ?? Infinity);
+    this.standstill.update(this.motion, tookSnapshot, reportedStillS);
+    if (!this.still) this.mount.update(mode === 'drift');
+
+    const { ahead } = this.mount;
+    const [x, y] = this.gAxis(ahead);
+    const [accelX, accelY] = navigator.accelMps2;
+    this.along.update(accelX * x + accelY * y, this.motion.levelVariance);
+    const rightMps2 = this.rightward.update(accelX * y - accelY * x, this.motion.levelVariance);
+    if (mode === 'bike' && ahead) {
+      const speedMps = levelLength(navigator.velocityMps);
+      this.leanRad = this.lean.update(navigator.attitude, ahead, speedMps, rightMps2);
+    }
+  }
+
+  addFix(fix: Fix): void {
+    const { navigator, speeds, positions, still } = this;
+    const reportsStill = (fix.speedMps ?? Infinity) < CALIBRATION.stillReportMps;
+    this.reportedStillSinceS = reportsStill ? (this.reportedStillSinceS ?? fix.timeS) : null;
+    this.lastFixS = fix.timeS;
+    let missMps = still ? fix.speedMps : speeds.addSpeed(fix);
+    navigator.settle();
+    if (!positions.compass) positions.findNorth(fix, speeds.lagS, still);
+    if (positions.compass && !still) {
+      const sidewaysMps = speeds.addHeading(fix, positions.compass);
+      if (missMps !== null) missMps = Math.hypot(missMps, sidewaysMps ?? 0);
+    }
+    positions.addPosition(fix);
+    navigator.settle();
+    if (missMps !== null) this.judge(fix.timeS, Math.abs(missMps));
+  }
+
+  /** `fromGps` supplies the place until north is known. */
+  estimate(timeS: number, fromGps: Estimate, mode: DriveMode): Estimate {
+    const { navigator, still } = this;
+    const { compass } = this.positions;
+    const aheadS = timeS - navigator.timeS;
+    const speedMps = levelLength(navigator.velocityMps);
+    const { ahead } = this.mount;
+    const gainMps =
+      this.along.valueMps2 * aheadS * Math.sign(ahead ? dot(ahead, navigator.velocityMps) : 1);
+    const travel = speedMps > 1 ? navigator.velocityMps : ahead;
+    const { lat, lon } =
+      compass?.toMap(plusScaled(navigator.positionM, navigator.velocityMps, aheadS)) ?? fromGps;
+    return {
+      timeS,
+      lat,
+      lon,
+      speedMps: still ? 0 : Math.max(0, speedMps + gainMps),
+      courseRad: compass && travel ? compass.courseOf(travel) : fromGps.courseRad,
+      longG: this.along.valueMps2 / GRAVITY_MPS2,
+      latG: this.rightward.valueMps2 / GRAVITY_MPS2,
+      leanDeg: mode === 'bike' ? this.leanRad / RAD_PER_DEG : null,
+      usesMotion: true,
+      speedLagS: this.speeds.lagS - this.positions.lagS,
+      still: still || (speedMps < STILL_SPEED_MPS && Math.abs(this.along.valueMps2) < 0.3),
+      movedOffS: this.standstill.movedOffS,
+    };
+  }
+
+  /** The level direction that longitudinal G is measured in: the path's, or the vehicle's when slow. */
+  private gAxis(ahead: Vector | null): Vector {
+    const { velocityMps, accelMps2 } = this.navigator;
+    const travel: Vector = [velocityMps[0], velocityMps[1], 0];
+    if (!ahead) {
+      const isPushed = levelLength(accelMps2) > 1;
+      return this.still && !isPushed
+        ? [0, 0, 0]
+        : unit(plusScaled(travel, [accelMps2[0], accelMps2[1], 0], this.still ? 1 : 0));
+    }
+    const share = Math.min(1, levelLength(travel) / G_METER.pathAboveMps) ** 2;
+    const path = scaled(unit(travel), dot(travel, ahead) < 0 && share < 1 ? -share : share);
+    return unit(plusScaled(path, unit([ahead[0], ahead[1], 0]), 1 - share));
+  }
+
+  private judge(timeS: number, missMps: number): void {
+    const { sinceS } = this.standstill;
+    const isCatchingUp =
+      sinceS !== null && sinceS > this.startS && timeS - sinceS < GPS_AIDING.longestLagS;
+    const limitMps = sinceS === null ? GPS_AIDING.lostMps : GPS_AIDING.lostMps / 2;
+    this.disagreeingSinceS =
+      missMps > limitMps && !isCatchingUp ? (this.disagreeingSinceS ?? timeS) : null;
+    const patienceS = sinceS === null ? GPS_AIDING.lostS : GPS_AIDING.lostWhileStillS;
+    this.disagreesWithGps = timeS - (this.disagreeingSinceS ?? timeS) > patienceS;
+  }
+}

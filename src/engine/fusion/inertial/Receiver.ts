@@ -1,0 +1,16 @@
+import { GPS_AIDING } from '../tuning';
+import { NoiseLevel } from './NoiseLevel';
+
+/** What has been learned of this phone's GPS. It outlives any one filter. */
+export class Receiver {
+  speedLag = { meanS: GPS_AIDING.speedLagS, variance: GPS_AIDING.speedLagSigmaS ** 2 };
+  readonly speed = new NoiseLevel(GPS_AIDING.speedMps);
+  readonly sideways = new NoiseLevel(GPS_AIDING.sidewaysMps);
+  readonly position = new NoiseLevel(GPS_AIDING.positionM);
+  readonly drift = new NoiseLevel(GPS_AIDING.driftMPerRootS);
+
+  /** A filter that lost track will have blamed GPS for its own errors. */
+  forgetNoise(): void {
+    [this.speed, this.sideways, this.position, this.drift].forEach((level) => level.forget());
+  }
+}
