@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Deck } from '@/features/cockpit/Deck';
 import { Panel } from '@/features/cockpit/Panel';
+import { useArrangement } from '@/features/cockpit/useArrangement';
 import { useStayAwake } from '@/features/cockpit/useStayAwake';
 import { designById } from '@/features/designs/designs';
 import { usePhoneSource } from '@/hooks/usePhoneSource';
@@ -18,13 +19,12 @@ export function CockpitScreen(): ReactElement {
   const isFocused = useIsFocused();
   const design = designById(useSetting('designId'));
   const scheme = COCKPIT_SCHEMES[useSetting('schemeIndex')];
-  const { width, height } = useWindowDimensions();
-  const landscape = width > height;
+  const arrangement = useArrangement();
   return (
-    <View style={[styles.page, landscape && styles.landscape]} testID="cockpit">
+    <View style={[styles.page, arrangement.landscape && styles.landscape]} testID="cockpit">
       {isFocused && <StatusBar style={scheme.statusBar} />}
-      <Panel design={design} scheme={scheme} landscape={landscape} />
-      <Deck landscape={landscape} />
+      <Panel design={design} scheme={scheme} arrangement={arrangement} />
+      <Deck arrangement={arrangement} />
     </View>
   );
 }

@@ -4,25 +4,23 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ReactionSheet } from '@/features/reaction/ReactionSheet';
-import { useOpenRecording, useRecorderStatus } from '@/hooks/useRecorder';
+import { useOpenRecording } from '@/hooks/useRecorder';
 import { messageOf } from '@/lib/errors';
 import { sizes, spacing } from '@/theme';
-import { COCKPIT } from '@/theme/cockpitSizes';
 
 import { EntrySpeedSheet, MoreSheet, VehicleSheet } from './DeckSheets';
 import { DemoTools, SetupTools, StopTool, type SheetName } from './DeckTools';
 import { ModeChips } from './ModeChips';
 import { Tool } from './Tool';
+import type { Arrangement } from './useArrangement';
 
 const NO_DRIVE_FOUND = 'This recording holds no drive to time. It may be for another mode.';
 
 /** The cockpit's controls. While something runs, they give way to the one that ends it. */
-export function Deck({ landscape }: { landscape: boolean }): ReactElement {
+export function Deck({ arrangement }: { arrangement: Arrangement }): ReactElement {
+  const { activity, landscape, slim, deckWidth } = arrangement;
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const activity = useRecorderStatus(({ source, drive, importProgress }) =>
-    importProgress !== null ? 'file' : source === 'demo' ? 'demo' : drive ? 'drive' : null,
-  );
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
   const close = useCallback(() => {
@@ -44,18 +42,20 @@ export function Deck({ landscape }: { landscape: boolean }): ReactElement {
     });
 
   const beside = {
-    width: COCKPIT.deck.sideWidth + insets.right,
+    width: deckWidth,
     paddingTop: insets.top,
     paddingRight: insets.right + spacing.sm,
   };
   return (
     <View style={[styles.deck, landscape ? [styles.beside, beside] : styles.below]}>
-      <ModeChips perRow={landscape ? 3 : 6} frozen={activity !== null} />
+      {!slim && <ModeChips perRow={landscape ? 3 : 6} frozen={activity !== null} />}
       <View style={[styles.tools, landscape && styles.wrapped]}>
         {activity === null && <SetupTools onOpen={setSheet} />}
-        {activity === 'demo' && <DemoTools />}
-        {activity === 'drive' && <StopTool label="Stop" />}
-        {activity === 'file' && <StopTool label="Cancel" onStop={opening.reset} />}
+        {activity === 'demo' && <DemoTools wide={!landscape} />}
+        {activity === 'drive' && <StopTool label="Stop" wide={!landscape} />}
+        {activity === 'file' && (
+          <StopTool label="Cancel" wide={!landscape} onStop={opening.reset} />
+        )}
         {activity !== 'file' && (
           <Tool icon="ellipsis-horizontal" label="More" onPress={() => setSheet('more')} />
         )}

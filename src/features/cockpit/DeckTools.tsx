@@ -47,13 +47,13 @@ export function SetupTools({ onOpen }: { onOpen: (sheet: SheetName) => void }): 
   );
 }
 
-export function DemoTools(): ReactElement {
+export function DemoTools({ wide }: { wide: boolean }): ReactElement {
   const recorder = useRecorder();
   const speed = useRecorderStatus(({ demoSpeed }) => demoSpeed);
   const nextSpeed = DEMO_SPEEDS.find((faster) => faster > speed) ?? DEMO_SPEEDS[0];
   return (
     <>
-      <StopTool label="End demo" />
+      <StopTool label="End demo" wide={wide} />
       <Tool
         icon="play-forward-outline"
         label={`Speed ${speed}×`}
@@ -64,11 +64,17 @@ export function DemoTools(): ReactElement {
   );
 }
 
-export function StopTool({ label, onStop }: { label: string; onStop?: () => void }): ReactElement {
+interface StopProps {
+  label: string;
+  wide: boolean;
+  onStop?: () => void;
+}
+
+export function StopTool({ label, wide, onStop }: StopProps): ReactElement {
   const recorder = useRecorder();
   const stop = (): void => {
     onStop?.();
     recorder.stopDrive();
   };
-  return <Tool icon="stop" label={label} look="filled" wide onPress={stop} />;
+  return <Tool icon="stop" label={label} look="filled" wide={wide} onPress={stop} />;
 }

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Notice } from '@/components/ui';
 import { DesignView } from '@/features/designs/DesignView';
-import type { Design } from '@/features/designs/layout';
+import type { Design } from '@/features/designs/cells';
 import { GaugeContext, useGaugeSetup } from '@/features/gauges/GaugeContext';
 import { useIsPro } from '@/hooks/useIsPro';
 import { useRecorderStatus } from '@/hooks/useRecorder';
@@ -17,18 +17,19 @@ import { ImportProgress } from './ImportProgress';
 import { LocationCard } from './LocationCard';
 import { PanelHeader } from './PanelHeader';
 import { EngineStrip, LapStrip } from './Strips';
+import type { Arrangement } from './useArrangement';
 import { useCockpitFacts, useDriveSetup } from './useCockpitStatus';
 import { useLiveFeed } from './useLiveFeed';
 
 interface Props {
   design: Design;
   scheme: CockpitScheme;
-  /** The controls lie to its right instead of below it. */
-  landscape: boolean;
+  arrangement: Arrangement;
 }
 
 /** All that the driver reads. It holds no control, so a stray touch does nothing. */
-export function Panel({ design, scheme, landscape }: Props): ReactElement {
+export function Panel({ design, scheme, arrangement }: Props): ReactElement {
+  const { landscape, compact, deckWidth } = arrangement;
   const window = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const feed = useLiveFeed();
@@ -40,16 +41,14 @@ export function Panel({ design, scheme, landscape }: Props): ReactElement {
     [drive, feed, scheme, fontScale],
   );
 
-  const isCompact = window.height < COCKPIT.compactBelowHeight;
-  const metrics = isCompact ? COCKPIT.compact : COCKPIT.regular;
+  const metrics = compact ? COCKPIT.compact : COCKPIT.regular;
   const padding = {
     paddingTop: insets.top + metrics.gap,
     paddingBottom: metrics.padding,
     paddingLeft: Math.max(insets.left, metrics.padding),
     paddingRight: metrics.padding,
   };
-  const outerWidth = window.width - (landscape ? COCKPIT.deck.sideWidth + insets.right : 0);
-  const width = outerWidth - padding.paddingLeft - padding.paddingRight;
+  const width = window.width - deckWidth - padding.paddingLeft - padding.paddingRight;
   const isMirrored = design.mirrored && !facts.locationBlocked && !facts.openingFile;
   return (
     <GaugeContext value={setup}>
@@ -89,8 +88,8 @@ function Instruments(props: {
   width: number;
 }): ReactElement {
   const { design, metrics, width } = props;
-  const { mode } = useGaugeSetup();
-  const showsLaps = useIsPro() && timesLaps(mode);
+  const { mode, driveStartS } = useGaugeSetup();
+  const showsLaps = useIsPro() && timesLaps(mode) && driveStartS !== null;
   const window = useWindowDimensions();
   const [height, setHeight] = useState(window.height / 2);
   return (

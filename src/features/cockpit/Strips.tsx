@@ -37,7 +37,7 @@ function Strip({ name, sources, look, width, height }: StripProps): ReactElement
 /** The last sector times. In Bike the tiles hold lean, so the gap and prediction join them here. */
 export function LapStrip(size: Size): ReactElement {
   return useGaugeSetup().mode === 'lap' ? (
-    <Strip name="sector" sources={LAST_SECTORS} look="row" {...size} />
+    <Strip name="sector" sources={LAST_SECTORS} look="chip" {...size} />
   ) : (
     <Strip name="lap" sources={[gapToBest, predictedLap, ...LAST_SECTORS]} look="plain" {...size} />
   );

@@ -67,7 +67,6 @@ const styles = StyleSheet.create({
   },
   wide: {
     flexGrow: 6,
-    flexBasis: COCKPIT.deck.wideToolWidth,
     flexDirection: 'row',
     marginRight: spacing.xs,
     gap: spacing.sm,

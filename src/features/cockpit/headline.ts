@@ -75,8 +75,11 @@ export function headlineFor(frame: LiveFrame, facts: CockpitFacts): Headline {
       return { title: 'Waiting for GPS', detail, tone: 'warning' };
     }
     case 'idle':
-      return { title: 'Idle', detail: waitingDetail(frame, facts), tone: 'secondary' };
     case 'armed': {
+      // A braking run needs no standstill first.
+      if (frame.phase === 'idle' && facts.mode !== 'brake') {
+        return { title: 'Idle', detail: waitingDetail(frame, facts), tone: 'secondary' };
+      }
       const tone = frame.gpsQuality === 'poor' ? 'warning' : 'good';
       return { title: 'Armed', detail: waitingDetail(frame, facts), tone };
     }

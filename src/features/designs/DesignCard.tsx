@@ -7,8 +7,8 @@ import { boxAround } from '@/features/gauges/geometry';
 import { colors, opacities, radii, sizes, spacing } from '@/theme';
 import { COCKPIT } from '@/theme/cockpitSizes';
 
+import type { Design } from './cells';
 import { DesignView } from './DesignView';
-import type { Design } from './layout';
 
 interface Props {
   design: Design;

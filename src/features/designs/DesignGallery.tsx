@@ -11,9 +11,9 @@ import { sizes, spacing } from '@/theme';
 import { COCKPIT_SCHEMES } from '@/theme/cockpitSchemes';
 import { COCKPIT } from '@/theme/cockpitSizes';
 
+import type { Design } from './cells';
 import { DesignCard } from './DesignCard';
 import { designById, DESIGNS } from './designs';
-import type { Design } from './layout';
 import { sampleFeed } from './sampleFeed';
 
 function usePreviewSetup(schemeIndex: number): GaugeSetup {

@@ -13,7 +13,8 @@ import { Trace } from '@/features/gauges/Trace';
 import { useChannel } from '@/features/gauges/useChannel';
 import { GMeter } from '@/features/gmeter/GMeter';
 
-import { layOut, type Design, type PlacedInstrument } from './layout';
+import type { Design } from './cells';
+import { layOut, type PlacedInstrument } from './layout';
 
 /** A design's instruments, placed from the top left of the parent. */
 export const DesignView = memo(function DesignView({

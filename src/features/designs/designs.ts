@@ -1,33 +1,21 @@
-import type { BarLook } from '@/features/gauges/Bar';
-import type { ChannelName } from '@/features/gauges/channels';
-import type { DialLook } from '@/features/gauges/dialGeometry';
-import { MODE_SLOTS, type ModeSlot } from '@/features/gauges/modeFigures';
-import type { ReadoutLook } from '@/features/gauges/readoutFit';
-import type { MeterLook } from '@/features/gmeter/MeterFace';
-
-import type { Cell, Design } from './layout';
-
-type Weighted = Cell | [weight: number, cell: Cell];
-
-const weigh = (entry: Weighted): Cell =>
-  Array.isArray(entry) ? { ...entry[1], weight: entry[0] } : entry;
-const row = (...cells: Weighted[]): Cell => ({ kind: 'row', cells: cells.map(weigh) });
-const column = (...cells: Weighted[]): Cell => ({ kind: 'column', cells: cells.map(weigh) });
-
-const number = (source: ChannelName, look: ReadoutLook): Cell => ({ kind: 'number', source, look });
-const slot = (name: ModeSlot, look: ReadoutLook): Cell => ({ kind: 'slot', slot: name, look });
-const slots = (look: ReadoutLook): Cell[] => MODE_SLOTS.map((name) => slot(name, look));
-const dial = (source: ChannelName, look: DialLook): Cell => ({ kind: 'dial', source, look });
-const bar = (source: ChannelName, look: BarLook): Cell => ({ kind: 'bar', source, look });
-const trace = (source: ChannelName): Cell => ({ kind: 'trace', source });
-const meter = (look: MeterLook, withNumbers = true): Cell => ({ kind: 'meter', look, withNumbers });
-
-const speed = number('speed', 'plain');
-const tape: Cell = { kind: 'tape', source: 'speed' };
-const modeGauge: Cell = { kind: 'modeGauge' };
-const tiles = row(...slots('tile'));
-const stackedTiles = column(...slots('tile'));
-const bareSlots = row(...slots('plain'));
+import {
+  bar,
+  bareSlots,
+  column,
+  dial,
+  meter,
+  modeGauge,
+  number,
+  row,
+  slot,
+  slots,
+  speed,
+  stackedTiles,
+  tape,
+  tiles,
+  trace,
+  type Design,
+} from './cells';
 
 /** Settings store the id, so an id never changes. The first design is the free one. */
 export const DESIGNS: readonly Design[] = [
@@ -67,11 +55,11 @@ export const DESIGNS: readonly Design[] = [
     id: 'twin',
     name: 'Twin',
     tall: row(
-      [2, column(dial('speed', 'needle'), meter('disc', false))],
-      column(...slots('tile'), modeGauge),
+      [2, column(dial('speed', 'needle'), meter('radar', false))],
+      column(...slots('plain'), modeGauge),
     ),
     wide: column(
-      [3.2, row(dial('speed', 'needle'), modeGauge, meter('disc', false))],
+      [3.2, row(dial('speed', 'needle'), modeGauge, meter('radar', false))],
       row(...slots('row')),
     ),
   },
@@ -79,10 +67,10 @@ export const DESIGNS: readonly Design[] = [
     id: 'g-force',
     name: 'G-force',
     tall: column(
-      [5, meter('disc')],
+      [5, meter('radar')],
       [2, row(row(speed, modeGauge), [0.8, column(...slots('line'))])],
     ),
-    wide: row(column(speed, modeGauge), [2.2, meter('disc')], column(...slots('plain'))),
+    wide: row(column(speed, modeGauge), [2.2, meter('radar')], column(...slots('plain'))),
   },
   {
     id: 'lap-first',

@@ -45,9 +45,16 @@ function splitBox({ width, height }: Size, look: BarLook): { readout: Box; track
   const gap = thickness / 4;
   const readoutHeight = Math.min(height - thickness - gap, width * (look === 'level' ? 0.3 : 0.5));
   const top = (height - readoutHeight - gap - thickness) / 2;
+  // Keeps two bars side by side from reading as one.
+  const inset = look === 'headed' && width < GAUGE.bar.insetBelow ? GAUGE.gap : 0;
   return {
     readout: { left: 0, top, width, height: readoutHeight },
-    track: { left: 0, top: top + readoutHeight + gap, width, height: thickness },
+    track: {
+      left: inset,
+      top: top + readoutHeight + gap,
+      width: width - 2 * inset,
+      height: thickness,
+    },
   };
 }
 

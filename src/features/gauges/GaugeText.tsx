@@ -9,11 +9,16 @@ interface Props extends TextProps {
   /** With the system's text size already in it, as far as the gauge has room. */
   size: number;
   color: string;
-  /** Figures have no descenders, so they need no more height than their size. */
-  figures?: boolean;
+  lineHeight?: number;
 }
 
-export function GaugeText({ size, color, figures, style, ...rest }: Props): ReactElement {
+export function GaugeText({
+  size,
+  color,
+  lineHeight = lineHeightOf(size),
+  style,
+  ...rest
+}: Props): ReactElement {
   return (
     <Text
       numberOfLines={1}
@@ -25,7 +30,7 @@ export function GaugeText({ size, color, figures, style, ...rest }: Props): Reac
           color,
           fontFamily: fonts.medium,
           fontSize: size,
-          lineHeight: figures ? size : lineHeightOf(size),
+          lineHeight,
         },
         style,
       ]}

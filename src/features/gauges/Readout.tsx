@@ -8,7 +8,7 @@ import type { Figure, FigureSource } from './channels';
 import { useGaugeSetup } from './GaugeContext';
 import { GaugeText } from './GaugeText';
 import type { Box } from './geometry';
-import { fitReadout, isFilled, isOneLine, type ReadoutLook } from './readoutFit';
+import { fitReadout, isFilled, type ReadoutLook } from './readoutFit';
 import { useLive } from './useLive';
 
 interface Props {
@@ -22,38 +22,46 @@ interface Props {
 const spokenFigure = ({ label, value, unit }: Figure): string =>
   `${label}: ${value === NO_VALUE ? 'no value' : `${value} ${unit}`.trim()}`;
 
+const unitAsLabel = (figure: Figure): Figure => ({
+  ...figure,
+  label: figure.unit,
+  unit: '',
+  widest: figure.widest.split(' ')[0],
+});
+
 /** A labelled number, as large as its box allows. It alone re-renders when its text changes. */
 export const Readout = memo(function Readout({ box, read, look, name }: Props): ReactElement {
   const setup = useGaugeSetup();
   const { scheme, fontScale } = setup;
-  const figure = useLive((frame) => read(frame, setup));
-  const { padding, labelSize, valueSize, unitSize } = fitReadout(figure, box, look, fontScale);
+  const whole = useLive((frame) => read(frame, setup));
+  const figure = look === 'plain' && whole.namedByUnit ? unitAsLabel(whole) : whole;
+  const fit = fitReadout(figure, box, look, fontScale);
   return (
     <View
       accessible
       role="group"
-      aria-label={spokenFigure(figure)}
+      aria-label={spokenFigure(whole)}
       style={[
         styles.readout,
         box,
-        isOneLine(look) ? styles.oneLine : look === 'plain' && styles.plain,
-        isFilled(look) && { backgroundColor: scheme.tile, paddingHorizontal: padding },
+        styles[look],
+        isFilled(look) && { backgroundColor: scheme.tile, paddingHorizontal: fit.padding },
       ]}
     >
-      <GaugeText size={labelSize} color={scheme.secondary}>
+      <GaugeText size={fit.labelSize} color={scheme.secondary}>
         {figure.label}
       </GaugeText>
-      <View style={styles.value}>
+      <View style={[styles.value, { height: fit.valueHeight, marginBottom: -fit.tuck }]}>
         <GaugeText
-          figures={/\d/.test(figure.value)}
-          size={valueSize}
+          lineHeight={fit.valueHeight}
+          size={fit.valueSize}
           color={scheme[figure.tone]}
           testID={`cockpit-${name}`}
         >
           {figure.value}
         </GaugeText>
         {figure.unit !== '' && (
-          <GaugeText size={unitSize} color={scheme.secondary}>
+          <GaugeText size={fit.unitSize} color={scheme.secondary}>
             {`\u00A0${figure.unit}`}
           </GaugeText>
         )}
@@ -62,9 +70,18 @@ export const Readout = memo(function Readout({ box, read, look, name }: Props): 
   );
 });
 
+const ONE_LINE = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  justifyContent: 'space-between',
+} as const;
+
 const styles = StyleSheet.create({
   readout: { position: 'absolute', justifyContent: 'center', borderRadius: GAUGE.radius },
   plain: { flexDirection: 'column-reverse', alignItems: 'center' },
-  oneLine: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  tile: {},
+  row: ONE_LINE,
+  line: ONE_LINE,
+  chip: { ...ONE_LINE, justifyContent: 'center', gap: GAUGE.gap },
   value: { flexDirection: 'row', alignItems: 'baseline' },
 });

@@ -2,34 +2,40 @@ import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
-import { FRAME_RATE_HZ } from '@/engine/units';
+import type { LiveFrame } from '@/engine/frames';
 import { GAUGE } from '@/theme/cockpitSizes';
 
 import { shareOf, type Channel, type ChannelName } from './channels';
 import { HISTORY_S, type FrameFeed } from './FrameFeed';
 import { useGaugeSetup } from './GaugeContext';
-import { linePath, type Box, type Point, type Size } from './geometry';
+import { linePath, type Box, type Size } from './geometry';
 import { Layer } from './Layer';
 import { LivePath } from './LivePath';
 import { Readout } from './Readout';
 import { useChannel } from './useChannel';
 
 /** Chosen by their time, not their place in the history, so that the line slides without shimmer. */
-const FRAMES_PER_POINT = 5;
+const POINTS_PER_S = 4;
+const LOW_SHARE = 0.625;
 
 const yOf = (channel: Channel, value: number, height: number): number =>
   GAUGE.stroke + (1 - shareOf(channel, value)) * (height - 2 * GAUGE.stroke);
 
 /** The area between the channel's history and its zero line, which closes beyond both sides. */
-function tracePath(feed: FrameFeed, channel: Channel, { width, height }: Size): string {
+function tracePath(feed: FrameFeed, wholeScale: Channel, { width, height }: Size): string {
   const latest = feed.latest();
-  const points: Point[] = [];
-  for (const frame of feed.history()) {
-    const isKept = Math.round(frame.timeS * FRAME_RATE_HZ) % FRAMES_PER_POINT === 0;
-    if (!isKept && frame !== latest) continue;
-    const x = width * (1 - (latest.timeS - frame.timeS) / (HISTORY_S - 1));
-    points.push({ x, y: yOf(channel, channel.read(frame) ?? 0, height) });
-  }
+  const beatOf = (frame?: LiveFrame): number => Math.floor((frame?.timeS ?? NaN) * POINTS_PER_S);
+  const frames = feed
+    .history()
+    .filter((frame, i, all) => frame === latest || beatOf(frame) !== beatOf(all[i - 1]));
+  const values = frames.map((frame) => wholeScale.read(frame) ?? 0);
+  // A speed that stays low would be a flat line on the dial's whole scale.
+  const isLow = wholeScale.min === 0 && Math.max(...values) < wholeScale.max * LOW_SHARE;
+  const channel = isLow ? { ...wholeScale, max: wholeScale.max * LOW_SHARE } : wholeScale;
+  const points = frames.map(({ timeS }, i) => ({
+    x: width * (1 - (latest.timeS - timeS) / (HISTORY_S - 1)),
+    y: yOf(channel, values[i], height),
+  }));
   if (points.length === 0) return linePath([]);
   const zeroY = yOf(channel, 0, height);
   const beyond = width + 2 * GAUGE.stroke;

@@ -23,6 +23,8 @@ export interface Figure {
   tone: Tone;
   /** The longest value and unit to leave room for, so that changing digits keep their size. */
   widest: string;
+  /** The unit alone says what it is, so it can take the label's place under large digits. */
+  namedByUnit?: boolean;
 }
 
 export type FigureSource = (frame: LiveFrame, setup: DriveSetup) => Figure;
@@ -78,11 +80,12 @@ function speedChannel({ units, vehicleType }: DriveSetup): Channel {
     read,
     peaks: () => [],
     figure: (frame) => ({
-      label: SPEED_UNIT_NAMES[units.speed],
+      label: 'Speed',
       value: read(frame)?.toFixed(0) ?? NO_VALUE,
-      unit: '',
+      unit: SPEED_UNIT_NAMES[units.speed],
+      namedByUnit: true,
       tone: frame.speedMps === null ? 'secondary' : 'text',
-      widest: '888',
+      widest: '888 km/h',
     }),
   };
 }

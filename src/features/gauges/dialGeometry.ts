@@ -37,7 +37,7 @@ const SHAPES: Record<DialLook, DialShape> = {
     sweepDeg: 120,
     halfWidth: 0.88,
     below: 0,
-    readout: { width: 1.1, height: 0.66, below: -0.33 },
+    readout: { width: 1.3, height: 0.66, below: -0.33 },
   },
 };
 

@@ -14,18 +14,12 @@ export type ModeSlot = (typeof MODE_SLOTS)[number];
 
 /** Shared, so that neighbouring tiles have digits of one size. */
 const WIDEST = '88.88 s';
-const WIDEST_IN_LAPS = '8:88.88';
 
 function figure(label: string, value: string | null, unit = '', tone: Tone = 'text'): Figure {
   return value === null
     ? { label, value: NO_VALUE, unit: '', tone: 'secondary', widest: WIDEST }
     : { label, value, unit, tone, widest: WIDEST };
 }
-
-const lapFigure = (...parts: Parameters<typeof figure>): Figure => ({
-  ...figure(...parts),
-  widest: WIDEST_IN_LAPS,
-});
 
 function markMs({ run }: LiveFrame, setup: DriveSetup, kind: MeasurementKind): number | null {
   if (run?.kind === 'drag') return run.marksMs[kind] ?? null;
@@ -75,10 +69,10 @@ const peakG =
 const peakLean =
   (label: string, peak: 'leanLeftDeg' | 'leanRightDeg'): FigureSource =>
   ({ peaks }) =>
-    lapFigure(label, peaks[peak] > 0 ? formatLean(peaks[peak]) : null);
+    figure(label, peaks[peak] > 0 ? formatLean(peaks[peak]) : null);
 
 const driveTime: FigureSource = ({ timeS }, { driveStartS }) =>
-  lapFigure(
+  figure(
     'Time',
     driveStartS === null
       ? null
@@ -87,17 +81,17 @@ const driveTime: FigureSource = ({ timeS }, { driveStartS }) =>
 
 const lapTime: FigureSource = ({ lap }) =>
   lap === null
-    ? lapFigure('Lap time', null)
-    : lapFigure(`Lap ${lap.index}`, formatLapTime(lap.elapsedMs, 1));
+    ? figure('Lap time', null)
+    : figure(`Lap ${lap.index}`, formatLapTime(lap.elapsedMs, 1));
 
 export const gapToBest: FigureSource = ({ lap }) => {
   const gap = lap?.gapMs == null ? null : formatGap(lap.gapMs);
   const tone = gap?.startsWith('+') ? 'bad' : gap?.startsWith('−') ? 'good' : 'text';
-  return lapFigure('Gap', gap, '', tone);
+  return figure('Gap', gap, '', tone);
 };
 
 export const predictedLap: FigureSource = ({ lap }) =>
-  lapFigure('Predicted', lap?.predictedMs == null ? null : formatLapTime(lap.predictedMs));
+  figure('Predicted', lap?.predictedMs == null ? null : formatLapTime(lap.predictedMs));
 
 export const LAST_SECTORS: readonly FigureSource[] = [0, 1, 2].map((sector) => ({ lap }) => {
   const ms = lap?.lastSectorMs[sector] ?? null;

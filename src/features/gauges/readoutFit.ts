@@ -5,18 +5,26 @@ import type { Figure } from './channels';
 import type { Size } from './geometry';
 import { captionSize, lineHeightOf, textWidthEm } from './textFit';
 
-/** `plain` centres the value over its label. `tile` and `row` are filled; `row` and `line` are one line. */
-export type ReadoutLook = 'plain' | 'tile' | 'row' | 'line';
+/**
+ * `plain` centres the value over its label, and `tile` puts it under its label on a fill. The others
+ * are one line: `line` and the filled `row` spread it out, and the filled `chip` centres it.
+ */
+export type ReadoutLook = 'plain' | 'tile' | 'row' | 'line' | 'chip';
 
 export interface ReadoutFit {
   padding: number;
   labelSize: number;
+  /** The same for every value, so that the label holds still. */
+  valueHeight: number;
   valueSize: number;
   unitSize: number;
+  /** How far the label moves up into the empty room under large digits. */
+  tuck: number;
 }
 
-export const isFilled = (look: ReadoutLook): boolean => look === 'tile' || look === 'row';
-export const isOneLine = (look: ReadoutLook): boolean => look === 'row' || look === 'line';
+export const isFilled = (look: ReadoutLook): boolean => look !== 'plain' && look !== 'line';
+
+const isWord = (value: string): boolean => /[a-z]/.test(value);
 
 /** A word such as "Uncalibrated" stays quieter than the number that it stands in for. */
 const WORD_OF_LABEL = 1.5;
@@ -41,9 +49,9 @@ export function fitReadout(
   const side = Math.min(box.height, box.width * 0.75);
   const padding = isFilled(look) ? Math.round(clamp(side * ofHeight, min, max)) : 0;
   const innerWidth = box.width - 2 * padding;
-  const innerHeight = box.height - 2 * padding;
+  const innerHeight = box.height - 1.5 * padding;
 
-  const oneLine = isOneLine(look);
+  const oneLine = look !== 'plain' && look !== 'tile';
   const wantedLabelSize = Math.min(
     captionSize(side * (oneLine ? 6 : 3.4), fontScale),
     innerHeight * (oneLine ? 0.7 : 0.3),
@@ -51,18 +59,21 @@ export function fitReadout(
   );
   const labelSize = Math.max(GAUGE.caption.min, Math.floor(wantedLabelSize));
 
-  const width = oneLine ? innerWidth - labelSize * textWidthEm(`${label} `) : innerWidth;
+  const width = oneLine ? innerWidth - labelSize * textWidthEm(label) - GAUGE.gap : innerWidth;
   const [widestValue, widestUnit = ''] = widest.split(' ');
+  const height = oneLine ? innerHeight * 0.8 : innerHeight - lineHeightOf(labelSize);
+  const valueHeight = Math.floor(
+    Math.min(height, largestValueSize(widestValue, widestUnit, width)),
+  );
   const valueSize = Math.floor(
     Math.min(
-      oneLine ? innerHeight : innerHeight - lineHeightOf(labelSize),
-      largestValueSize(widestValue, widestUnit, width),
+      isWord(value) ? Math.min(valueHeight * 0.8, labelSize * WORD_OF_LABEL) : valueHeight,
       largestValueSize(value, unit, width),
-      /[a-z]/.test(value) ? labelSize * WORD_OF_LABEL : Infinity,
     ),
   );
   const unitSize = Math.floor(
     clamp(valueSize * GAUGE.unitOfValue, GAUGE.caption.min, 2 * GAUGE.caption.max),
   );
-  return { padding, labelSize, valueSize, unitSize };
+  const tuck = look === 'plain' ? Math.floor(valueHeight * 0.08) : 0;
+  return { tuck, padding, labelSize, valueHeight, valueSize, unitSize };
 }

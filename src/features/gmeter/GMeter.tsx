@@ -45,7 +45,7 @@ export function GMeter({ box, look, withNumbers }: Props): ReactElement {
   return (
     <View role="group" aria-label="G-meter" testID="g-meter" style={[styles.placed, box]}>
       <MeterFace size={box} meter={meter} scale={scale} scheme={scheme} look={look} />
-      <LivePeaks size={box} meter={meter} />
+      {(notice === null || meter.hasWords) && <LivePeaks size={box} meter={meter} />}
       {notice === null ? (
         <MeterDot size={box} meter={meter} />
       ) : (

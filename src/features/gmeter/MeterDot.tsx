@@ -13,11 +13,21 @@ import { GAUGE } from '@/theme/cockpitSizes';
 
 import { plotG, type MeterGeometry } from './meterGeometry';
 
-/** The trail fades in four pieces, each of this many frames. */
-const FRAMES_PER_PIECE = 8;
+/** The trail fades in pieces of this length. */
+const PIECE_S = 0.4;
 
 const placeOf = (meter: MeterGeometry, { longG, latG }: LiveFrame): Point =>
   plotG(meter, longG ?? 0, latG ?? 0);
+
+function trailPiece(feed: FrameFeed, meter: MeterGeometry, age: number): string {
+  const frames = feed.history();
+  const nowS = feed.latest().timeS;
+  // The newest frame is left out, since the dot is still on its way there.
+  const [from, to] = [age + 1, age].map((pieces) =>
+    frames.findLastIndex(({ timeS }) => timeS < nowS - pieces * PIECE_S),
+  );
+  return linePath(frames.slice(Math.max(from, 0), to + 1).map((frame) => placeOf(meter, frame)));
+}
 
 /** The dot and its fading trail. */
 export function MeterDot({ size, meter }: { size: Size; meter: MeterGeometry }): ReactElement {
@@ -32,14 +42,7 @@ export function MeterDot({ size, meter }: { size: Size; meter: MeterGeometry }):
     () =>
       GAUGE.opacity.trail.map((opacity, age) => ({
         opacity,
-        // The newest frame is left out, since the dot is still on its way there.
-        draw: (feed: FrameFeed): string =>
-          linePath(
-            feed
-              .history()
-              .slice(-(age + 1) * FRAMES_PER_PIECE - 2, -age * FRAMES_PER_PIECE - 1)
-              .map((frame) => placeOf(meter, frame)),
-          ),
+        draw: (feed: FrameFeed) => trailPiece(feed, meter, age),
       })),
     [meter],
   );

@@ -11,7 +11,7 @@ import { GAUGE } from '@/theme/cockpitSizes';
 import type { GScale } from './gScale';
 import type { MeterGeometry } from './meterGeometry';
 
-export type MeterLook = 'rings' | 'disc';
+export type MeterLook = 'rings' | 'radar';
 
 interface Props {
   size: Size;
@@ -31,7 +31,6 @@ export function MeterFace({ size, meter, scale, scheme, look }: Props): ReactEle
   const { maxG, ringStepG } = scale;
   const ringsG = range(Math.round(maxG / ringStepG), 0, -1).map((ring) => ring * ringStepG);
   const hasRoomForAll = ringStepG * pxPerG >= labelSize * 2;
-  const ground = look === 'disc' ? scheme.tile : scheme.panel;
   return (
     <>
       <Layer size={size}>
@@ -41,14 +40,14 @@ export function MeterFace({ size, meter, scale, scheme, look }: Props): ReactEle
             cx={centre.x}
             cy={centre.y}
             r={g * pxPerG}
-            fill={ring === 0 ? ground : 'none'}
+            fill="none"
             stroke={scheme.scale}
             strokeWidth={ring === 0 ? GAUGE.stroke : GAUGE.hairline}
           />
         ))}
         <Path
-          d={spokesPath(centre, 0, radius, look === 'disc' ? range(0, 360, 30) : AXES_DEG)}
-          stroke={look === 'disc' ? scheme.track : scheme.scale}
+          d={spokesPath(centre, 0, radius, look === 'radar' ? range(0, 360, 30) : AXES_DEG)}
+          stroke={scheme.scale}
           strokeWidth={GAUGE.hairline}
         />
       </Layer>
@@ -59,7 +58,7 @@ export function MeterFace({ size, meter, scale, scheme, look }: Props): ReactEle
           centre={polar(centre, g * pxPerG, RING_LABELS_DEG)}
           size={GAUGE.caption.min}
           color={scheme.secondary}
-          backgroundColor={ring === 0 ? scheme.panel : ground}
+          backgroundColor={scheme.panel}
         />
       ))}
     </>

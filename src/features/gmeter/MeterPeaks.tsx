@@ -7,7 +7,7 @@ import { GaugeText } from '@/features/gauges/GaugeText';
 import { boxAround, polar, type Size } from '@/features/gauges/geometry';
 import { Layer } from '@/features/gauges/Layer';
 import { lineHeightOf, textWidthEm } from '@/features/gauges/textFit';
-import { formatG } from '@/helpers/formatUnits';
+import { formatG, NO_VALUE } from '@/helpers/formatUnits';
 import type { CockpitScheme } from '@/theme/cockpitSchemes';
 import { GAUGE } from '@/theme/cockpitSizes';
 
@@ -43,9 +43,9 @@ export function MeterPeaks({ size, meter, peaks, scheme }: Props): ReactElement 
         />
       </Layer>
       {RIM.map(({ peak, word, angleDeg }) => {
-        const value = peaks[peak].toFixed(2);
+        const value = peaks[peak] > 0 ? peaks[peak].toFixed(2) : NO_VALUE;
         const isStacked = hasWords && angleDeg % 180 !== 0;
-        const widestLine = hasWords && !isStacked ? `  ${word} ${value}  ` : ` ${value} `;
+        const widestLine = hasWords && !isStacked ? `  ${word} 8.88  ` : ' 8.88 ';
         const box = boxAround(
           polar(centre, radius, angleDeg),
           textWidthEm(widestLine) * labelSize,

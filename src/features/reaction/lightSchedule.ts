@@ -8,6 +8,7 @@ const SHORTEST_DELAY_S = 1.5;
 const LONGEST_DELAY_S = 3.5;
 /** With no launch for this long after green, the lights go out and start again. */
 const GREEN_HOLD_S = 5;
+const DEMO_REACTION_S = 0.3;
 
 /** In seconds from now. */
 export interface LightSchedule {
@@ -25,3 +26,7 @@ export function scheduleLights(chance: number, leadInS = LEAD_IN_S): LightSchedu
     restartS: greenS + GREEN_HOLD_S,
   };
 }
+
+/** The demo's driver can't see the lights, so they are timed to suit its launch. */
+export const scheduleLightsBefore = (launchInS: number): LightSchedule =>
+  scheduleLights(0, launchInS - DEMO_REACTION_S - SHORTEST_DELAY_S);

@@ -3,7 +3,7 @@ import { useEffect, useLayoutEffect, useState } from 'react';
 import type { Phase } from '@/engine/frames';
 import { useFrameValue, useRecorder } from '@/hooks/useRecorder';
 
-import { scheduleLights } from './lightSchedule';
+import { scheduleLights, scheduleLightsBefore } from './lightSchedule';
 
 export interface StartLights {
   phase: Phase;
@@ -23,21 +23,26 @@ export function useStartLights(): StartLights {
   const [attempt, setAttempt] = useState(0);
 
   useEffect(() => {
-    const armedAtS = recorder.nowS();
-    if (phase !== 'armed' || armedAtS === null) return;
-    const { ambersS, greenS, restartS } = scheduleLights(Math.random());
-    recorder.setGreenLight(armedAtS + greenS);
-    const after = (delayS: number, act: () => void): ReturnType<typeof setTimeout> =>
-      setTimeout(act, delayS * 1000);
-    const timers = [
-      ...ambersS.map((delayS, amber) =>
-        after(delayS, () => setLit({ ambers: amber + 1, green: false })),
-      ),
-      after(greenS, () => setLit({ ambers: 0, green: true })),
-      after(restartS, () => setAttempt(attempt + 1)),
-    ];
+    const timers: ReturnType<typeof setTimeout>[] = [];
+    const after = (delayS: number, act: () => void): void => {
+      timers.push(setTimeout(act, delayS * 1000));
+    };
+    const nowS = recorder.nowS();
+    if (phase === 'armed' && nowS !== null) {
+      const { ambersS, greenS, restartS } =
+        recorder.getStatus().source === 'demo'
+          ? scheduleLightsBefore(recorder.demoLaunchS - nowS)
+          : scheduleLights(Math.random());
+      recorder.setGreenLight(nowS + greenS);
+      ambersS.forEach((delayS, amber) =>
+        after(delayS, () => setLit({ ...DARK, ambers: amber + 1 })),
+      );
+      after(greenS, () => setLit({ ...DARK, green: true }));
+      after(restartS, () => setAttempt(attempt + 1));
+    }
     return () => {
       timers.forEach(clearTimeout);
+      // Only a launch keeps its green light. A later run must not be timed against it.
       if (recorder.getFrame()?.phase === 'recording') return;
       recorder.setGreenLight(null);
       setLit(DARK);
