@@ -15,9 +15,9 @@ export const SPEED_UNIT_NAMES: Record<SpeedUnit, string> = { mph: 'mph', kmh: 'k
 export const MPS_PER_SPEED_UNIT: Record<SpeedUnit, number> = { mph: MPS_PER_MPH, kmh: MPS_PER_KMH };
 
 const METRES_PER_DISTANCE_UNIT: Record<DistanceUnit, number> = { ft: METRES_PER_FOOT, m: 1 };
-const LONG_UNITS: Record<DistanceUnit, { name: string; metres: number }> = {
-  ft: { name: 'mi', metres: 5280 * METRES_PER_FOOT },
-  m: { name: 'km', metres: 1000 },
+const LONG_UNITS: Record<DistanceUnit, { name: string; metres: number; fromM: number }> = {
+  ft: { name: 'mi', metres: 5280 * METRES_PER_FOOT, fromM: 2000 * METRES_PER_FOOT },
+  m: { name: 'km', metres: 1000, fromM: 1000 },
 };
 
 /** Stands in for a value that is not known. */
@@ -44,7 +44,7 @@ export const formatDistanceBand = (bandM: number, unit: DistanceUnit): string =>
 /** The length of a drive or a track: "850 m", "12.40 km", "1.25 mi". */
 export function formatLength(distanceM: number, unit: DistanceUnit): string {
   const long = LONG_UNITS[unit];
-  return distanceM < 1000
+  return distanceM < long.fromM
     ? formatDistance(distanceM, unit, 0)
     : `${(distanceM / long.metres).toFixed(2)} ${long.name}`;
 }

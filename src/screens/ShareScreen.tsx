@@ -1,3 +1,4 @@
+import { useIsFetching } from '@tanstack/react-query';
 import { useRef, type ReactElement } from 'react';
 import type { View } from 'react-native';
 
@@ -15,6 +16,8 @@ export function ShareScreen({ navigation, route }: StackProps<'Share'>): ReactEl
   const drive = query.data;
   const image = useRef<View>(null);
   const { mutate, isPending, error } = useShareImage();
+  // A template that is still loading would be captured as a spinner.
+  const loading = useIsFetching() > 0;
 
   const footer = drive && (
     <>
@@ -24,7 +27,7 @@ export function ShareScreen({ navigation, route }: StackProps<'Share'>): ReactEl
       <Button
         label="Share"
         icon="share-outline"
-        busy={isPending}
+        busy={isPending || loading}
         onPress={() => image.current && mutate({ title: exportTitle(drive), view: image.current })}
       />
     </>

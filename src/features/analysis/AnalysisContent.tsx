@@ -61,6 +61,7 @@ export function AnalysisContent({ drive, trace, lapIndex, onSelectLap }: Props):
       <Card title="Overview">
         <FigureGrid lines={[...overviewLines(drive, units), ...leanLines(drive)]} columns={2} />
       </Card>
+      {trace.route.length > 0 && <ExportVideo drive={drive} stretch={stretches.at(0)} />}
       <LapsCard drive={drive} selectedIndex={lapIndex} onSelect={showLap} />
       {drive.peaks && trace.samples.length > 0 && (
         <Card title="G-G plot">
@@ -71,7 +72,6 @@ export function AnalysisContent({ drive, trace, lapIndex, onSelectLap }: Props):
           />
         </Card>
       )}
-      {trace.route.length > 0 && <ExportVideo drive={drive} stretch={stretches.at(0)} />}
     </ScrollView>
   );
 }

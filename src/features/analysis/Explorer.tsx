@@ -133,7 +133,7 @@ export function Explorer({ stretches }: Props): ReactElement {
       {lines.length > 0 && (
         <>
           <Divider />
-          <FigureGrid lines={lines} columns={2} />
+          <FigureGrid lines={lines} columns={2} tabular />
         </>
       )}
     </Card>

@@ -34,7 +34,7 @@ export interface ChartLayout {
 }
 
 /** Up to here a time axis counts seconds, and beyond it minutes. */
-const SECONDS_AXIS_S = 120;
+const SECONDS_AXIS_S = 420;
 
 function xTicksOf(stretch: Stretch, count: number, unit: DistanceUnit): Tick[] {
   const end = stretchEnd(stretch);

@@ -25,7 +25,6 @@ export function VehicleForm({ vehicle, submitLabel, onSaved, onDirtyChange }: Pr
   const update = useUpdateVehicle();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(vehicleSchema),
-    mode: 'onTouched',
     defaultValues: {
       name: vehicle?.name ?? '',
       type: vehicle?.type ?? 'car',

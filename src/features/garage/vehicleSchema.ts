@@ -26,7 +26,7 @@ export const nameSchema = z
 const weightSchema = z
   .string()
   .trim()
-  .regex(/^(\d+([.,]\d{0,2})?)?$/, 'Enter a number such as 1250 or 172.5, without separators.')
+  .regex(/^(\d+([.,]\d{0,2})?)?$/, 'Enter a number such as 1250 or 172.5.')
   .transform((text) => (text === '' ? null : Number(text.replace(',', '.'))))
   .refine(
     (kg) => kg === null || (kg >= MIN_WEIGHT_KG && kg <= MAX_WEIGHT_KG),

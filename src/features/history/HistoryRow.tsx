@@ -46,35 +46,32 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactElement {
           testID={locked ? 'locked-drive' : 'drive'}
         >
           <View style={styles.line}>
-            <Text
-              medium
-              tone={locked ? 'secondary' : 'primary'}
-              numberOfLines={2}
-              style={styles.grow}
-            >
-              {label}
-            </Text>
-            {value === null ? (
-              <Text variant="detail" tone="secondary">
-                {locked ? 'Locked' : 'Hidden'}
+            <View style={styles.title}>
+              <Text medium tone={locked ? 'secondary' : 'primary'} style={styles.shrink}>
+                {label}
               </Text>
+              {!locked && <DriveBadges drive={drive} />}
+            </View>
+            {value === null ? (
+              <>
+                <Text variant="detail" tone="secondary">
+                  {locked ? 'Locked' : 'Hidden'}
+                </Text>
+                <ProBadge />
+              </>
             ) : (
               <Text variant="heading" tabular>
                 {value}
               </Text>
             )}
-            {value === null && <ProBadge />}
           </View>
           <View style={styles.line}>
-            <View style={styles.grow}>
-              <Text variant="detail" tone="secondary" numberOfLines={1}>
-                {vehicleLabel(drive)}
-              </Text>
-              <Text variant="small" tone="secondary">
-                {when}
-              </Text>
-            </View>
-            {!locked && <DriveBadges drive={drive} />}
+            <Text variant="detail" tone="secondary" numberOfLines={1} style={styles.grow}>
+              {vehicleLabel(drive)}
+            </Text>
+            <Text variant="small" tone="secondary" tabular>
+              {when}
+            </Text>
           </View>
         </Pressable>
         {editing && (
@@ -103,5 +100,14 @@ const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.xs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   pressed: { backgroundColor: colors.field },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
   grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
 });

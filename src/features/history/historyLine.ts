@@ -1,4 +1,3 @@
-import { topSpeedLine } from '@/features/slip/driveFigures';
 import { DRIVE_TITLES } from '@/features/slip/driveWords';
 import { KMH_HEADLINE, measurementLine } from '@/features/slip/measurementLine';
 import type { ResultLine } from '@/features/slip/ResultLine';
@@ -28,5 +27,5 @@ export function historyLine(drive: DriveListItem, units: Units, showsLaps: boole
       value: formatLapTime(bestLapMs),
     };
   }
-  return { ...topSpeedLine(drive, units), label: DRIVE_TITLES[mode] };
+  return { label: DRIVE_TITLES[mode], value: `Top ${formatSpeed(drive.topSpeedMps, units.speed)}` };
 }

@@ -48,7 +48,7 @@ export function LapsCard({ drive, selectedIndex, onSelect }: Props): ReactElemen
           </Text>
           {track && (
             <IconButton
-              icon="pencil-outline"
+              icon="create-outline"
               label="Rename track"
               color={colors.accentStrong}
               onPress={() => setRenaming(true)}

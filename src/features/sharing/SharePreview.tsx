@@ -22,9 +22,7 @@ export function SharePreview({ drive, imageRef }: Props): ReactElement {
   const plan = usePlan();
   const openPaywall = useOpenPaywall();
   const slip = describeSlip(drive, { units: useSetting('units') });
-  // A locked choice is remembered, so that it shows straight after a purchase.
-  const [wanted, setWanted] = useState(0);
-  const chosen = plan.allowsTemplate(wanted) ? wanted : 0;
+  const [chosen, setChosen] = useState(0);
   const { Template } = TEMPLATES[chosen];
 
   return (
@@ -38,10 +36,9 @@ export function SharePreview({ drive, imageRef }: Props): ReactElement {
           locked: !plan.allowsTemplate(index),
         }))}
         value={chosen}
-        onChange={(index) => {
-          setWanted(index);
-          if (!plan.allowsTemplate(index)) openPaywall('templates');
-        }}
+        onChange={(index) =>
+          plan.allowsTemplate(index) ? setChosen(index) : openPaywall('templates')
+        }
       />
       <View style={styles.frame}>
         <View ref={imageRef} collapsable={false} testID="share-image">

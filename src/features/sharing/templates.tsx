@@ -21,10 +21,8 @@ interface TemplateProps {
   lines: ResultLine[];
 }
 
-const POSTER_FIGURES = 6;
-
 const besideHeadline = ({ headline, lines }: TemplateProps): ResultLine[] =>
-  lines.filter(({ label }) => label !== headline.label).slice(0, POSTER_FIGURES);
+  lines.filter(({ label }) => label !== headline.label);
 
 function SlipTemplate({ drive, lines }: TemplateProps): ReactElement {
   return (

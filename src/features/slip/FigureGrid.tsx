@@ -10,9 +10,11 @@ interface Props {
   lines: ResultLine[];
   columns: number;
   onPanel?: boolean;
+  /** For values that change as they are watched. */
+  tabular?: boolean;
 }
 
-export function FigureGrid({ lines, columns, onPanel }: Props): ReactElement {
+export function FigureGrid({ lines, columns, onPanel, tabular }: Props): ReactElement {
   return (
     <View style={styles.grid}>
       {lines.map(({ label, value }) => (
@@ -25,7 +27,7 @@ export function FigureGrid({ lines, columns, onPanel }: Props): ReactElement {
           <Text variant="small" tone={onPanel ? 'onPanelSecondary' : 'secondary'}>
             {label}
           </Text>
-          <Text variant="heading" tone={onPanel ? 'onPanel' : 'primary'} tabular>
+          <Text variant="heading" tone={onPanel ? 'onPanel' : 'primary'} tabular={tabular}>
             {value ?? 'Hidden'}
           </Text>
         </View>

@@ -23,9 +23,7 @@ export function ResultRow({ line }: { line: ResultLine }): ReactElement {
           <ProBadge />
         ) : (
           <View style={styles.figures}>
-            <Text variant="heading" tabular>
-              {value}
-            </Text>
+            <Text variant="heading">{value}</Text>
             {band && (
               <Text variant="small" tone="secondary" tabular>
                 {band}

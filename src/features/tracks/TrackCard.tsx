@@ -57,7 +57,7 @@ export function TrackCard({ track }: { track: Track }): ReactElement {
         visible={step === 'delete'}
         title={`Delete ${track.name}?`}
         message="Its drives keep their laps. Your next visit finds a new start line."
-        confirmLabel="Delete"
+        confirmLabel="Delete track"
         onCancel={() => setStep(null)}
         onConfirm={() => {
           setStep(null);
