@@ -1,10 +1,9 @@
 // ActivityKit as the library shows it. `fakeActivities.log` holds each call, in order.
-const fakeActivities = { log: [], running: new Set(), layout: null, mayStart: true };
+const fakeActivities = { log: [], running: new Set(), mayStart: true };
 
 const note = (call, content) => fakeActivities.log.push({ call, content, at: Date.now() });
 
-function createLiveActivity(_name, layout) {
-  fakeActivities.layout = layout;
+function createLiveActivity() {
   return {
     start(content) {
       if (!fakeActivities.mayStart) throw new Error('Target is not foreground');

@@ -46,7 +46,7 @@ function figureOf({ run, lap, timeS }: LiveFrame, drive: ActiveDrive, units: Uni
 }
 
 export function glanceOf(frame: LiveFrame | null, status: RecorderStatus, units: Units): Glance {
-  const state = frame ? PHASE_WORDS[frame.phase] : 'GPS is off';
+  const state = status.source ? PHASE_WORDS[frame?.phase ?? 'waiting_for_gps'] : 'GPS is off';
   const speedMps = frame?.speedMps ?? null;
   return {
     state: status.source === 'demo' ? `Demo: ${state}` : state,

@@ -38,5 +38,5 @@ export const activitySurface: ActivitySurface = {
       },
     });
   },
-  end: () => notifee.cancelDisplayedNotification(ID),
+  end: async () => notifee.cancelDisplayedNotification(ID),
 };

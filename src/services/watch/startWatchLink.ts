@@ -18,7 +18,8 @@ function carryOut(type: WatchCommand['type'], recorder: Recorder): string {
   if (drive) return '';
   // Neither system lets a locked phone turn GPS on.
   if (source !== 'phone') return 'Open the cockpit on your phone first.';
-  if (recorder.getFrame()?.phase === 'waiting_for_gps') return 'The phone is waiting for GPS.';
+  const frame = recorder.getFrame();
+  if (!frame || frame.phase === 'waiting_for_gps') return 'The phone is waiting for GPS.';
   recorder.startDrive();
   return recorder.getStatus().drive ? '' : 'This run starts by itself when you move off.';
 }
