@@ -133,7 +133,8 @@ export function* ticksOf(chassis: Chassis, script: Step): Generator<Tick, void> 
   const body = new SprungBody(chassis);
   let before: BodyPose | undefined;
   let now: BodyPose | undefined;
-  for (const _tick of script(chassis)) {
+  const ticks = script(chassis);
+  while (!ticks.next().done) {
     const after = body.nextPose();
     if (before && now) yield measure(before, now, after);
     before = now;

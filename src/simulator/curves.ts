@@ -3,6 +3,8 @@ import { clamp } from '@/engine/math/scalar';
 /** The physics advances in steps of this length. Sensors and truth interpolate between them. */
 export const TICK_S = 0.01;
 
+export const ticksIn = (durationS: number): number => Math.round(durationS / TICK_S);
+
 /** Rises from 0 to 1, starting and ending with no slope or curvature. */
 export function ease(share: number): number {
   const x = clamp(share, 0, 1);

@@ -1,7 +1,7 @@
 export { makeCourse, type RaceCourse } from './courses/course';
 export type { CourseKind } from './courses/layouts';
 export { simulateLaps, type Incident, type Session } from './courses/session';
-export { demoDrive, demoSimulation } from './demo';
+export { DEMO_LAUNCH_S, demoDrive, demoSimulation } from './demo';
 export type { Step } from './driving/Chassis';
 export * from './driving/moving';
 export * from './driving/parked';

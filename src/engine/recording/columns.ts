@@ -1,4 +1,4 @@
-export const FIX_COLUMNS = ['lat', 'lon', 'alt_m', 'speed_mps', 'heading_deg', 'hacc_m'] as const;
+const FIX_COLUMNS = ['lat', 'lon', 'alt_m', 'speed_mps', 'heading_deg', 'hacc_m'] as const;
 export const ACCELEROMETER_COLUMNS = ['ax', 'ay', 'az'] as const;
 export const GYROSCOPE_COLUMNS = ['gx', 'gy', 'gz'] as const;
 

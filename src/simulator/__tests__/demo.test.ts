@@ -2,7 +2,7 @@ import { DRIVE_MODES } from '@/engine/options';
 import { replay } from '@/engine/replay';
 import { MPS_PER_MPH } from '@/engine/units';
 
-import { demoDrive, demoSimulation } from '../demo';
+import { DEMO_LAUNCH_S, demoDrive, demoSimulation } from '../demo';
 
 const SEEDS = [1, 2, 3, 4, 5];
 
@@ -34,4 +34,8 @@ test.each(['lap', 'bike'] as const)('the %s demo lists laps 2 and 3', (mode) => 
       [3, true],
     ]);
   }
+});
+
+test('the drag demo launches when it says, so that a start light can be timed to it', () => {
+  expect(demoSimulation('drag').truth.dragRuns()[0].firstMovementS).toBeCloseTo(DEMO_LAUNCH_S, 1);
 });

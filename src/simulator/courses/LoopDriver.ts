@@ -70,7 +70,8 @@ export class LoopDriver {
 
   /** Lets a step have the controls, and keeps track of where it leads. */
   *breakOffFor(step: Step): Generator<void, void> {
-    for (const _tick of step(this.chassis)) {
+    const ticks = step(this.chassis);
+    while (!ticks.next().done) {
       this.steering();
       yield;
     }

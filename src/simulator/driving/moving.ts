@@ -1,7 +1,7 @@
 import { clamp } from '@/engine/math/scalar';
 import { GRAVITY_MPS2, RAD_PER_DEG } from '@/engine/units';
 
-import { TICK_S, approach, ease } from '../curves';
+import { TICK_S, approach, ease, ticksIn } from '../curves';
 import { gearAt, thrustMps2 } from '../vehicles';
 import type { Chassis, Step } from './Chassis';
 
@@ -35,8 +35,6 @@ const SPEED_GAIN_PER_S = 1.5;
 /** How fast the tyres let go of the braking force as the wheels stop. */
 const STOPPING_JERK_MPS3 = 250;
 const WALKING_PACE_MPS = 1.5;
-
-export const ticksIn = (durationS: number): number => Math.round(durationS / TICK_S);
 
 /** The acceleration that brings the vehicle to a speed, within `limitG` and its engine's means. */
 function accelToward(chassis: Chassis, speedMps: number, limitG: number): number {
@@ -175,7 +173,8 @@ export const turnRound = (): Step =>
 export const spin = (): Step =>
   function* (chassis) {
     const { speedMps, extraYawRad } = chassis;
-    for (const _tick of brake({ g: 0.7 })(chassis)) {
+    const ticks = brake({ g: 0.7 })(chassis);
+    while (!ticks.next().done) {
       chassis.extraYawRad = extraYawRad + 2 * Math.PI * ease(1 - chassis.speedMps / speedMps);
       yield;
     }

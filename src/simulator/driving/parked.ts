@@ -1,9 +1,9 @@
 import { lerp } from '@/engine/math/scalar';
 import { RAD_PER_DEG } from '@/engine/units';
 
-import { TICK_S, ease } from '../curves';
+import { TICK_S, ease, ticksIn } from '../curves';
 import type { Chassis, Step } from './Chassis';
-import { brake, ticksIn } from './moving';
+import { brake } from './moving';
 
 const STAND_MOVE_S = 1.2;
 

@@ -1,8 +1,9 @@
 import { clamp, wrapAngle } from '@/engine/math/scalar';
 import { RAD_PER_DEG } from '@/engine/units';
 
+import { ticksIn } from '../curves';
 import type { Step } from './Chassis';
-import { brake, cruise, launch, lift, ticksIn, turn, type LaunchOptions } from './moving';
+import { brake, cruise, launch, lift, turn, type LaunchOptions } from './moving';
 import { rockBack, wait } from './parked';
 
 export const sequence = (...steps: Step[]): Step =>
@@ -42,7 +43,8 @@ export const openRoad = (forS: number): Step =>
         cruise(speedMps, random.between(1, 10)),
         turn(angleDeg, radiusM, speedMps),
       );
-      for (const _tick of stretch(chassis)) {
+      const ticks = stretch(chassis);
+      while (!ticks.next().done) {
         yield;
         if (--left <= 0) return;
       }
