@@ -24,6 +24,10 @@ const RUNS: Partial<Record<DriveMode, LiveFrame['run']>> = {
     elapsedMs: 8400,
     distanceM: 205,
     marksMs: { '0_30': 2140, '0_60': 5420, eighth: 8310 },
+    splits: [
+      { label: '0–50 km/h', ms: 2230 },
+      { label: '0–100 km/h', ms: 5710 },
+    ],
   },
   brake: { kind: 'brake', stage: 'braking', distanceM: 21.4 },
 };
@@ -43,6 +47,7 @@ export function sampleFeed(mode: DriveMode): FrameFeed {
       latG,
       leanDeg: latG * 46,
       peaks: PEAKS,
+      totals: { distanceM: 690, topSpeedMps: 46 },
       run: RUNS[mode] ?? null,
       lap: { index: 4, elapsedMs: 48_300, gapMs: -240, predictedMs: 71_860, lastSectorMs: [] },
     });

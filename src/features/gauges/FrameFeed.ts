@@ -1,4 +1,5 @@
-import { GRIP_DIRECTIONS, type LiveFrame } from '@/engine/frames';
+import type { LiveFrame } from '@/engine/frames';
+import { NO_PEAKS } from '@/engine/fusion/PeakTracker';
 
 /** How far back the longest trace reaches. */
 export const HISTORY_S = 20;
@@ -10,15 +11,8 @@ export const NO_SIGNAL_FRAME: LiveFrame = {
   longG: null,
   latG: null,
   leanDeg: null,
-  peaks: {
-    launchG: 0,
-    brakeG: 0,
-    leftG: 0,
-    rightG: 0,
-    leanLeftDeg: 0,
-    leanRightDeg: 0,
-    gripG: new Array<number>(GRIP_DIRECTIONS).fill(0),
-  },
+  peaks: NO_PEAKS,
+  totals: { distanceM: 0, topSpeedMps: 0 },
   hAccM: null,
   gpsQuality: 'none',
   calibration: 'unavailable',

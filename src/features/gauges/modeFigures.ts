@@ -1,7 +1,15 @@
 import type { LiveFrame } from '@/engine/frames';
 import type { MeasurementKind } from '@/engine/results';
 import { formatDuration, formatGap, formatLapTime, formatSeconds } from '@/helpers/formatTime';
-import { distanceIn, formatLean, NO_VALUE, SPEED_UNIT_NAMES, speedIn } from '@/helpers/formatUnits';
+import {
+  distanceIn,
+  formatLean,
+  formatLength,
+  NO_VALUE,
+  SPEED_UNIT_NAMES,
+  speedIn,
+  type SpeedUnit,
+} from '@/helpers/formatUnits';
 import { MEASUREMENT_NAMES } from '@/helpers/formatWords';
 import type { Tone } from '@/theme/cockpitSchemes';
 
@@ -15,35 +23,52 @@ export type ModeSlot = (typeof MODE_SLOTS)[number];
 /** Shared, so that neighbouring tiles have digits of one size. */
 const WIDEST = '88.88 s';
 
+type Mark = MeasurementKind | { split: string };
+
+const SPEED_MARKS: Record<SpeedUnit, { main: Mark; others: Mark[] }> = {
+  mph: { main: '0_60', others: ['0_100', '0_30'] },
+  kmh: { main: { split: '0–100 km/h' }, others: [{ split: '0–200 km/h' }, { split: '0–50 km/h' }] },
+};
+
 function figure(label: string, value: string | null, unit = '', tone: Tone = 'text'): Figure {
   return value === null
     ? { label, value: NO_VALUE, unit: '', tone: 'secondary', widest: WIDEST }
     : { label, value, unit, tone, widest: WIDEST };
 }
 
-function markMs({ run }: LiveFrame, setup: DriveSetup, kind: MeasurementKind): number | null {
-  if (run?.kind === 'drag') return run.marksMs[kind] ?? null;
-  return setup.lastMeasurements.find((measurement) => measurement.kind === kind)?.timeMs ?? null;
+/** In the run in progress, or else the last. */
+function markMs({ run }: LiveFrame, { lastMeasurements }: DriveSetup, mark: Mark): number | null {
+  const live = run?.kind === 'drag' ? run : null;
+  if (typeof mark !== 'string') {
+    const splits = live?.splits ?? lastMeasurements.flatMap((measurement) => measurement.splits);
+    return splits.find(({ label }) => label === mark.split)?.ms ?? null;
+  }
+  if (live) return live.marksMs[mark] ?? null;
+  return lastMeasurements.find(({ kind }) => kind === mark)?.timeMs ?? null;
 }
 
 /** The furthest of these marks that the run has reached, or else the furthest of all. */
-const latestMark =
-  (...furthestFirst: MeasurementKind[]): FigureSource =>
-  (frame, setup) => {
-    const kind =
-      furthestFirst.find((mark) => markMs(frame, setup, mark) !== null) ?? furthestFirst[0];
-    if (setup.timesHidden) return figure(MEASUREMENT_NAMES[kind], 'Hidden', '', 'secondary');
-    const ms = markMs(frame, setup, kind);
-    return figure(MEASUREMENT_NAMES[kind], ms === null ? null : formatSeconds(ms), 's');
-  };
+function latestMark(frame: LiveFrame, setup: DriveSetup, furthestFirst: Mark[]): Figure {
+  const mark = furthestFirst.find((one) => markMs(frame, setup, one) !== null) ?? furthestFirst[0];
+  const label = typeof mark === 'string' ? MEASUREMENT_NAMES[mark] : mark.split;
+  if (setup.timesHidden) return figure(label, 'Hidden', '', 'secondary');
+  const ms = markMs(frame, setup, mark);
+  return figure(label, ms === null ? null : formatSeconds(ms), 's');
+}
 
 /** Its clock runs until the mark is reached. */
-const zeroToSixty: FigureSource = (frame, setup) => {
-  const mark = latestMark('0_60')(frame, setup);
+const mainSpeedMark: FigureSource = (frame, setup) => {
+  const mark = latestMark(frame, setup, [SPEED_MARKS[setup.units.speed].main]);
   return mark.value === NO_VALUE && frame.run?.kind === 'drag'
     ? figure(mark.label, formatSeconds(frame.run.elapsedMs, 1), 's', 'secondary')
     : mark;
 };
+
+const otherSpeedMark: FigureSource = (frame, setup) =>
+  latestMark(frame, setup, SPEED_MARKS[setup.units.speed].others);
+
+const distanceMark: FigureSource = (frame, setup) =>
+  latestMark(frame, setup, ['quarter', 'eighth', '60ft']);
 
 const brakingDistance: FigureSource = ({ run }, { lastMeasurements, units }) => {
   const distanceM =
@@ -51,18 +76,25 @@ const brakingDistance: FigureSource = ({ run }, { lastMeasurements, units }) => 
       ? run.distanceM
       : (lastMeasurements.find(({ kind }) => kind === 'brake')?.distanceM ?? null);
   const distance = distanceM === null ? null : distanceIn(distanceM, units.distance).toFixed(1);
-  return { ...figure('Distance', distance, units.distance), widest: '888.8 ft' };
+  return figure('Distance', distance, units.distance);
 };
 
+const speedFigure = (label: string, speedMps: number | null, unit: SpeedUnit): Figure =>
+  figure(label, speedMps ? speedIn(speedMps, unit).toFixed(0) : null, SPEED_UNIT_NAMES[unit]);
+
 const entrySpeed: FigureSource = (_, { entrySpeedMps, units }) =>
-  figure(
-    'Entry speed',
-    speedIn(entrySpeedMps, units.speed).toFixed(0),
-    SPEED_UNIT_NAMES[units.speed],
-  );
+  speedFigure('Entry speed', entrySpeedMps, units.speed);
+
+const topSpeed: FigureSource = ({ totals }, { units }) =>
+  speedFigure('Top speed', totals.topSpeedMps, units.speed);
+
+const driveLength: FigureSource = ({ totals }, { units }) => {
+  const [length, unit] = formatLength(totals.distanceM, units.distance).split(' ');
+  return figure('Distance', totals.distanceM > 0 ? length : null, unit);
+};
 
 const peakG =
-  (label: string, peak: 'launchG' | 'brakeG' | 'leftG' | 'rightG'): FigureSource =>
+  (label: string, peak: 'brakeG' | 'leftG' | 'rightG'): FigureSource =>
   ({ peaks }) =>
     figure(label, peaks[peak] > 0 ? peaks[peak].toFixed(2) : null, 'g');
 
@@ -99,11 +131,7 @@ export const LAST_SECTORS: readonly FigureSource[] = [0, 1, 2].map((sector) => (
 });
 
 export const MODE_FIGURES: Record<DriveSetup['mode'], Record<ModeSlot, FigureSource>> = {
-  drag: {
-    first: zeroToSixty,
-    second: latestMark('0_100', '0_30'),
-    third: latestMark('quarter', 'eighth', '60ft'),
-  },
+  drag: { first: mainSpeedMark, second: otherSpeedMark, third: distanceMark },
   brake: { first: brakingDistance, second: entrySpeed, third: peakG('Peak brake', 'brakeG') },
   lap: { first: lapTime, second: gapToBest, third: predictedLap },
   bike: {
@@ -116,9 +144,5 @@ export const MODE_FIGURES: Record<DriveSetup['mode'], Record<ModeSlot, FigureSou
     second: peakG('Peak right', 'rightG'),
     third: driveTime,
   },
-  free: {
-    first: driveTime,
-    second: peakG('Peak launch', 'launchG'),
-    third: peakG('Peak brake', 'brakeG'),
-  },
+  free: { first: driveTime, second: driveLength, third: topSpeed },
 };

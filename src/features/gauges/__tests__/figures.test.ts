@@ -38,6 +38,25 @@ describe('the mode’s three numbers', () => {
     ).toEqual(['0–60 mph 5.00 s', '0–100 mph 9.99 s', '1/8 mile 8.00 s']);
   });
 
+  test('Drag in km/h shows the km/h splits, during the run and after it', () => {
+    const splits = [
+      { label: '0–50 km/h', ms: 2200 },
+      { label: '0–100 km/h', ms: 5700 },
+    ];
+    const shown = ['0–100 km/h 5.70 s', '0–50 km/h 2.20 s', '1/4 mile –'];
+    expect(tiles('drag', { run: { ...dragging({}).run, splits } }, METRIC)).toEqual(shown);
+    expect(tiles('drag', {}, { ...METRIC, lastMeasurements: [{ splits }] })).toEqual(shown);
+  });
+
+  test('Free shows the drive’s totals', () => {
+    const frame = { timeS: 75, totals: { distanceM: 1500, topSpeedMps: 30 } };
+    expect(tiles('free', frame, { ...METRIC, driveStartS: 0 })).toEqual([
+      'Time 1:15',
+      'Distance 1.50 km',
+      'Top speed 108 km/h',
+    ]);
+  });
+
   test('the last run stays on show between runs, unless its times are hidden', () => {
     const lastMeasurements = [{ kind: '0_60', timeMs: 5420, splits: [] }];
     expect(tiles('drag', {}, { lastMeasurements })[0]).toBe('0–60 mph 5.42 s');
@@ -101,7 +120,9 @@ describe('the mode’s three numbers', () => {
 
 describe('channels', () => {
   test('speed is in the user’s unit, on a scale that suits the vehicle', () => {
-    expect(words(channel('speed', METRIC).figure(frameWith({ speedMps: 25 })))).toBe('km/h 90');
+    expect(words(channel('speed', METRIC).figure(frameWith({ speedMps: 25 })))).toBe(
+      'Speed 90 km/h',
+    );
     expect(channel('speed', { vehicleType: 'kart' }).max).toBeLessThan(channel('speed').max);
     expect(shareOf(channel('speed'), 999)).toBe(1);
   });
