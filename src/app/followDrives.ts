@@ -24,6 +24,8 @@ function routesToKeep({ routes }: NavigationState): NavigationState['routes'] {
 
 /** Leaves the routes to keep, with at most one slip on top. */
 function show(navigation: Navigation, slipDriveId?: string): void {
+  // Closing the app ends the drive after the screens have gone.
+  if (!navigation.isReady()) return;
   const state = navigation.getRootState();
   const kept = routesToKeep(state);
   if (kept.length === 0) return;
@@ -54,7 +56,8 @@ export function followDrives(
       cockpitDue = true;
       if (!paywallDue) return;
       paywallDue = false;
-      if (!isPro()) navigation.navigate('Paywall', { feature: 'zeroToSixty' });
+      if (!isPro() && navigation.isReady())
+        navigation.navigate('Paywall', { feature: 'zeroToSixty' });
     } else if (cockpitDue && speedMps > DRIVING_SPEED_MPS) {
       cockpitDue = false;
       show(navigation);
