@@ -1,14 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { formatRecording } from '@/engine/recording';
-import { demoDrive } from '@/simulator';
-
 import { openTab, press, settle } from './app';
 import { fakePhone } from './fakePhone';
 
-/** A simulated drive as the CSV that the app exports, with its mode named. */
-export const recordingOf = (mode, seed = 1) =>
-  formatRecording([...demoDrive(mode, { seed })], { mode });
+export { recordingOf } from './demoRecording';
 
 /** From any tab, to the drive's slip. It counts as a real drive of the chosen vehicle. */
 export async function openRecording(csv) {

@@ -36,53 +36,56 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactElement {
 
   return (
     <SwipeToDelete onDelete={askToDelete}>
-      <View style={styles.card}>
-        <Pressable
-          role="button"
-          accessibilityActions={ACTIONS}
-          onAccessibilityAction={askToDelete}
-          onPress={() => onOpen(drive.id, locked)}
-          style={({ pressed }) => [styles.content, pressed && styles.pressed]}
-          testID={locked ? 'locked-drive' : 'drive'}
-        >
-          <View style={styles.line}>
-            <View style={styles.title}>
-              <Text medium tone={locked ? 'secondary' : 'primary'} style={styles.shrink}>
-                {label}
-              </Text>
-              {!locked && <DriveBadges drive={drive} />}
-            </View>
-            {value === null ? (
-              <>
-                <Text variant="detail" tone="secondary">
-                  {locked ? 'Locked' : 'Hidden'}
+      {(swiping) => (
+        <View style={styles.card}>
+          <Pressable
+            role="button"
+            accessibilityActions={ACTIONS}
+            onAccessibilityAction={askToDelete}
+            disabled={swiping}
+            onPress={() => onOpen(drive.id, locked)}
+            style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+            testID={locked ? 'locked-drive' : 'drive'}
+          >
+            <View style={styles.line}>
+              <View style={styles.title}>
+                <Text medium tone={locked ? 'secondary' : 'primary'} style={styles.shrink}>
+                  {label}
                 </Text>
-                <ProBadge />
-              </>
-            ) : (
-              <Text variant="heading" tabular>
-                {value}
+                {!locked && <DriveBadges drive={drive} />}
+              </View>
+              {value === null ? (
+                <>
+                  <Text variant="detail" tone="secondary">
+                    {locked ? 'Locked' : 'Hidden'}
+                  </Text>
+                  <ProBadge />
+                </>
+              ) : (
+                <Text variant="heading" tabular>
+                  {value}
+                </Text>
+              )}
+            </View>
+            <View style={styles.line}>
+              <Text variant="detail" tone="secondary" numberOfLines={1} style={styles.grow}>
+                {vehicleLabel(drive)}
               </Text>
-            )}
-          </View>
-          <View style={styles.line}>
-            <Text variant="detail" tone="secondary" numberOfLines={1} style={styles.grow}>
-              {vehicleLabel(drive)}
-            </Text>
-            <Text variant="small" tone="secondary" tabular>
-              {when}
-            </Text>
-          </View>
-        </Pressable>
-        {editing && (
-          <IconButton
-            icon="trash-outline"
-            label={`Delete the drive of ${when}`}
-            color={statusColors.bad.text}
-            onPress={askToDelete}
-          />
-        )}
-      </View>
+              <Text variant="small" tone="secondary" tabular>
+                {when}
+              </Text>
+            </View>
+          </Pressable>
+          {editing && (
+            <IconButton
+              icon="trash-outline"
+              label={`Delete the drive of ${when}`}
+              color={statusColors.bad.text}
+              onPress={askToDelete}
+            />
+          )}
+        </View>
+      )}
     </SwipeToDelete>
   );
 });

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -15,17 +15,21 @@ const renderAction = (): ReactElement => (
 interface Props {
   /** Opens the confirm step. */
   onDelete: () => void;
-  children: ReactNode;
+  /** In a browser a swipe ends in a click, which the row should ignore. */
+  children: (swiping: boolean) => ReactNode;
 }
 
 /** The row springs back as soon as it has asked, so a recycled row is never left open. */
 export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
   const swipeable = useRef<SwipeableMethods>(null);
+  const [swiping, setSwiping] = useState(false);
   return (
     <Swipeable
       ref={swipeable}
       renderRightActions={renderAction}
       overshootRight={false}
+      onSwipeableOpenStartDrag={() => setSwiping(true)}
+      onSwipeableClose={() => setSwiping(false)}
       onSwipeableWillOpen={() => {
         swipeable.current?.close();
         onDelete();
@@ -33,7 +37,7 @@ export function SwipeToDelete({ onDelete, children }: Props): ReactElement {
       containerStyle={styles.container}
       testID="swipe-to-delete"
     >
-      {children}
+      {children(swiping)}
     </Swipeable>
   );
 }
