@@ -82,7 +82,11 @@ const config: ExpoConfig = {
     ['expo-sensors', { motionPermission: MOTION_REASON }],
     [
       'react-native-ble-plx',
-      { bluetoothAlwaysPermission: 'Bluetooth is used to reach your OBD2 adapter.' },
+      {
+        bluetoothAlwaysPermission: 'Bluetooth is used to reach your OBD2 adapter.',
+        // Engine values are saved with the screen locked too.
+        modes: ['central'],
+      },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: googleMapsKey }],
     [

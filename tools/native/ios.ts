@@ -20,7 +20,10 @@ export function checkIos({ root, settings, read }: NativeProject): void {
   assert.deepEqual(descriptions.sort(), USAGE_DESCRIPTIONS);
   // A library's stock text names the product by this variable.
   descriptions.forEach((key) => assert.doesNotMatch(String(info[key]), /PRODUCT_NAME|Expo/));
-  assert.deepEqual(info.UIBackgroundModes, ['location']);
+  assert.deepEqual(
+    new Set(info.UIBackgroundModes as string[]),
+    new Set(['location', 'bluetooth-central']),
+  );
   assert.equal(info.NSSupportsLiveActivities, true);
 
   assert.deepEqual(readPlist(`${APP}.entitlements`), {
