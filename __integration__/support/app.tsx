@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { Root } from '@/app/Root';
 import { createRuntime, type Runtime } from '@/app/runtime';
@@ -49,7 +49,7 @@ async function close() {
   if (!running) return;
   const { persistor, data, queryClient } = running;
   running = null;
-  cleanup();
+  await cleanupAsync();
   await Promise.all([persistor.flush(), data.shutDown()]);
   queryClient.clear();
 }

@@ -73,3 +73,12 @@ export async function buyPro(page: Page) {
   await tap(page, 'Buy lifetime plan');
   await expect(page.getByTestId('paywall')).toBeHidden();
 }
+
+/** From the cockpit. The slip of its last drive then opens. */
+export async function openRecording(page: Page, csv: string) {
+  await tap(page, 'More');
+  const chooser = page.waitForEvent('filechooser');
+  await tap(page, 'Open recording');
+  const file = { name: 'drive.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) };
+  await (await chooser).setFiles(file);
+}

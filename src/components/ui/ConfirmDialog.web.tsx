@@ -39,5 +39,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.scrim,
   },
   dialog: { width: '100%', maxWidth: sizes.dialogWidth, padding: spacing.gutter },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm },
+  // Cancel comes first in the page, so that it takes the focus.
+  buttons: { flexDirection: 'column-reverse', gap: spacing.xs, marginTop: spacing.sm },
 });

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '@/theme';
 
+import { Divider } from './Card';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -69,7 +70,12 @@ export function Screen({
         ) : (
           <View style={[styles.column, styles.fill]}>{children}</View>
         )}
-        {footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+        {footer && (
+          <>
+            <Divider />
+            <View style={[styles.column, styles.footer]}>{footer}</View>
+          </>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -85,9 +91,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: spacing.gutter,
     paddingRight: spacing.sm,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.md,
   },
-  headerWithBack: { paddingLeft: spacing.xs },
+  headerWithBack: { paddingLeft: spacing.xs, paddingVertical: spacing.sm },
   content: {
     flexGrow: 1,
     gap: spacing.lg,

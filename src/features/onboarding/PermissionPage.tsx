@@ -1,12 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
-import { Button, EmptyView, Notice, Screen, type IconName } from '@/components/ui';
+import { Button, Screen, Text } from '@/components/ui';
 
 interface Props {
   title: string;
   progress: string;
-  icon: IconName;
+  drawing: ReactElement;
   headline: string;
   reason: string;
   allowLabel: string;
@@ -32,8 +32,10 @@ export function PermissionPage(props: Props): ReactElement {
   );
   return (
     <Screen title={props.title} subtitle={props.progress} footer={footer}>
-      <EmptyView icon={props.icon} title={props.headline} message={props.reason} />
-      <Notice message="It all stays on this phone. There is no account, no cloud and no tracking." />
+      {props.drawing}
+      <Text variant="heading">{props.headline}</Text>
+      <Text tone="secondary">{props.reason}</Text>
+      <Text tone="secondary">It all stays on this phone: no account, no cloud, no tracking.</Text>
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ export function SafetyGuidance(): ReactElement {
       <Row
         icon="phone-portrait-outline"
         title="Mount the phone in a holder"
-        subtitle="A firm mount is safer, and it times better too."
+        subtitle="A firm mount also times better."
       />
       <Row
         icon="hand-left-outline"

@@ -6,8 +6,10 @@ import { usePermissions } from '@/hooks/usePermissions';
 import { useRequestLiveActivity } from '@/hooks/useRequestLiveActivity';
 import { useChangeSettings } from '@/hooks/useSettings';
 
+import { CircuitDrawing, GForceDrawing } from './drawings';
 import { PermissionPage } from './PermissionPage';
 import { SafetyGuidance } from './SafetyGuidance';
+import { Welcome } from './Welcome';
 
 interface StepProps {
   /** "Step 1 of 4" */
@@ -27,9 +29,7 @@ function SafetyStep({ progress, onDone }: StepProps): ReactElement {
       subtitle={progress}
       footer={<Button label="I’ll measure only on closed grounds" onPress={accept} />}
     >
-      <Text tone="secondary">
-        Time drag runs, braking and laps with only this phone’s GPS and motion sensors.
-      </Text>
+      <Welcome />
       <SafetyGuidance />
     </Screen>
   );
@@ -42,7 +42,7 @@ function LocationStep({ progress, onDone }: StepProps): ReactElement {
     <PermissionPage
       title="Location"
       progress={progress}
-      icon="navigate"
+      drawing={<CircuitDrawing />}
       headline="GPS gives your speed, distance and route"
       reason="Nothing can be timed without your precise location. During a drive it stays on with the screen locked, and live values show on the lock screen."
       allowLabel="Allow location"
@@ -60,7 +60,7 @@ function MotionStep({ progress, onDone }: StepProps): ReactElement {
     <PermissionPage
       title="Motion"
       progress={progress}
-      icon="pulse"
+      drawing={<GForceDrawing />}
       headline="Motion sensors catch the moment you launch"
       reason="They also give G-forces and lean angle. Without them, times come from GPS alone and are rougher."
       allowLabel="Allow motion"
@@ -78,7 +78,7 @@ function VehicleStep({ progress, onDone }: StepProps): ReactElement {
   const changeSettings = useChangeSettings();
   return (
     <Screen title="Add your vehicle" subtitle={progress}>
-      <Text tone="secondary">The garage keeps the best times of each vehicle.</Text>
+      <Text tone="secondary">The garage keeps its best times.</Text>
       <VehicleForm
         submitLabel="Add vehicle"
         onSaved={({ id }) => {

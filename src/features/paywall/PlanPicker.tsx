@@ -17,7 +17,7 @@ export function PlanPicker({ offers: { yearly, lifetime }, value, onChange }: Pr
       id: 'yearly',
       name: 'Yearly',
       price: yearly.price,
-      terms: yearly.trialEligible ? `First ${yearly.trialDays} days free` : 'For one year',
+      terms: yearly.trialEligible ? `Per year, after ${yearly.trialDays} days free` : 'Per year',
     },
     { id: 'lifetime', name: 'Lifetime', price: lifetime.price, terms: 'Pay once' },
   ] as const;

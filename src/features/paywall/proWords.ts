@@ -11,16 +11,16 @@ export const LOCK_REASONS: Record<ProFeature, string> = {
   adapter: 'Connecting a real OBD2 adapter is part of Pro.',
   designs: 'This cockpit design is part of Pro.',
   templates: 'This share template is part of Pro.',
-  video: 'Exporting a clip is part of Pro.',
+  video: 'Exporting a video is part of Pro.',
 };
 
 export const BENEFITS: readonly { icon: IconName; text: string }[] = [
   { icon: 'stopwatch-outline', text: 'Unlimited 0–60 times' },
-  { icon: 'flag-outline', text: 'Lap timer with sectors and live gap' },
+  { icon: 'flag-outline', text: 'Laps, sectors and live gap' },
   { icon: 'time-outline', text: 'Your whole history' },
-  { icon: 'hardware-chip-outline', text: 'Engine data from an OBD2 adapter' },
-  { icon: 'color-palette-outline', text: '16 cockpit designs in 4 schemes' },
-  { icon: 'share-outline', text: 'Every share template, and clips' },
+  { icon: 'hardware-chip-outline', text: 'Live OBD2 engine data' },
+  { icon: 'color-palette-outline', text: '16 cockpit designs, 4 schemes' },
+  { icon: 'share-outline', text: 'All share templates and video' },
 ];
 
 export const describeEntitlement = ({ expiresAt }: Entitlement): string =>

@@ -18,7 +18,7 @@ export function ProRow(): ReactElement {
         subtitle={
           entitlement.pro
             ? describeEntitlement(entitlement)
-            : `${runsLeft} of ${FREE_RUNS_PER_MONTH} free 0–60 times left this month`
+            : `${runsLeft} of ${FREE_RUNS_PER_MONTH} free 0–60s left this month`
         }
         onPress={openPaywall}
       />

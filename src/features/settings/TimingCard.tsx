@@ -17,8 +17,8 @@ export function TimingCard(): ReactElement {
   return (
     <RowGroup>
       <SwitchRow
-        title="1 ft rollout"
-        subtitle="Start the clock after the first foot (0.3 m), as a drag strip does."
+        title="Rollout (1 ft)"
+        subtitle="Start the clock after the first foot, as a drag strip does."
         value={useSetting('rollout')}
         onChange={(rollout) => changeSettings({ rollout })}
       />
