@@ -29,7 +29,12 @@ async function switchOn(settings, motion = true) {
 }
 
 const lastDrive = () => library.drive(recorder.getStatus().lastFinished.id, true);
-const readingsOf = async ({ id }) => parseRecording(await library.recordingText(id, true)).readings;
+
+async function exported(id) {
+  const text = library.recordingText(id, true);
+  await jest.advanceTimersByTimeAsync(100);
+  return text;
+}
 
 describe.each(['ios', 'android'])('on %s', (system) => {
   beforeEach(async () => {
@@ -84,8 +89,8 @@ describe.each(['ios', 'android'])('on %s', (system) => {
 
     const drive = await lastDrive();
     const sent = readings.filter(({ kind }) => kind === 'fix');
-    const stored = (await readingsOf(drive))
-      .filter(({ kind }) => kind === 'fix')
+    const stored = parseRecording(await exported(drive.id))
+      .readings.filter(({ kind }) => kind === 'fix')
       .sort((a, b) => a.timeS - b.timeS);
     expect(stored).toHaveLength(sent.length);
     stored.slice(10).forEach((fix, index) => {
@@ -122,7 +127,7 @@ describe.each(['ios', 'android'])('on %s', (system) => {
     recorder.configure({ mode: 'free', rollout: false, entrySpeedMps: 10 });
     for (const { id } of items) {
       const { measurements, slopePct, invalidReason } = await library.drive(id, true);
-      fakePhone.choose(await library.recordingText(id, true));
+      fakePhone.choose(await exported(id));
 
       expect(await pickRecording(recorder.openRecording)).toBe(1);
       expect(await lastDrive()).toMatchObject({

@@ -129,6 +129,10 @@ export interface MeasurementBest {
   trapSpeedMps: number | null;
 }
 
+export const KMH_HEADLINE = '0–100 km/h';
+/** The splits that are marks in their own right to those who read km/h, and so have bests. */
+export const KMH_MARKS = ['0–50 km/h', KMH_HEADLINE, '100–200 km/h', '0–200 km/h'];
+
 export interface SplitBest {
   label: string;
   driveId: string;

@@ -35,9 +35,8 @@ export async function readBestCandidates(
     params,
   );
   const splits = await sql.all<WithFlags<Withholdable<SplitBest>>>(
-    `SELECT ${DRIVE_COLUMNS}, withheld, rollout, split.value ->> 'label' AS label,
-       MIN(split.value ->> 'ms') AS timeMs
-     FROM drives CROSS JOIN measurements ON drive_id = drives.id, json_each(splits) AS split
+    `SELECT ${DRIVE_COLUMNS}, withheld, rollout, label, MIN(time_ms) AS timeMs
+     FROM drives CROSS JOIN ranked_splits ON drive_id = drives.id
      WHERE ${OF_VEHICLE} AND valid GROUP BY label, rollout, withheld`,
     params,
   );

@@ -17,7 +17,7 @@ export type WithFlags<Model> = {
 };
 
 const columnOf = (field: string): string =>
-  field.replace(/[A-Z]|\d+/g, (start) => `_${start.toLowerCase()}`);
+  field.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 
 /** Selects snake_case columns under their camelCase field names. */
 export const columns = (table: string, fields: readonly string[]): string =>

@@ -2,7 +2,13 @@ import type { Peaks } from '@/engine/frames';
 import type { Course, Lap, LapResults } from '@/engine/laps/types';
 import type { Measurement, MeasurementKind, Split } from '@/engine/results';
 import { UserFacingError } from '@/lib/errors';
-import type { Drive, DriveDetail, DriveListItem, DriveMeasurement } from '@/lib/model';
+import {
+  KMH_HEADLINE,
+  type Drive,
+  type DriveDetail,
+  type DriveListItem,
+  type DriveMeasurement,
+} from '@/lib/model';
 
 import { columns, type SqlConnection, type WithFlags } from './connection';
 import type { DriveHeader, DriveProgress } from './driveWrites';
@@ -45,14 +51,16 @@ type ListRow = WithFlags<Omit<DriveListItem, 'headline'>> & {
 export async function listDrives(sql: SqlConnection): Promise<DriveListItem[]> {
   const rows = await sql.all<ListRow>(
     `SELECT ${columns('drives', ['id', 'mode', 'origin', 'vehicleId', 'startedAt', ...TOTALS])},
-       ${columns('drives', ['invalidReason', 'withheld', 'zeroTo100KmhMs'])}, ${NAME_COLUMNS},
+       ${columns('drives', ['invalidReason', 'withheld'])}, ${NAME_COLUMNS},
        ${columns('headline', ['kind', 'entrySpeedMps'])},
        headline.time_ms AS markMs, headline.distance_m AS markM,
+       (SELECT time_ms FROM ranked_splits WHERE drive_id = drives.id AND label = ?) AS zeroTo100KmhMs,
        (SELECT COUNT(*) FROM laps WHERE drive_id = drives.id) AS lapCount,
        (SELECT MIN(time_ms) FROM laps WHERE drive_id = drives.id AND valid = 1) AS bestLapMs
      FROM drives ${NAME_JOINS}
        LEFT JOIN measurements AS headline ON headline.rowid = ${HEADLINE_ROWID}
      WHERE status = 'complete' ORDER BY started_at DESC, drives.rowid DESC`,
+    [KMH_HEADLINE],
   );
   return rows.map(({ kind, markMs, markM, entrySpeedMps, ...drive }) => ({
     ...drive,

@@ -1,6 +1,6 @@
 import type { LapResults } from '@/engine/laps/types';
 import type { DriveResult, DriveSummary, Measurement, MotionUse } from '@/engine/results';
-import type { DriveOptions, DriveOrigin } from '@/lib/model';
+import { KMH_MARKS, type DriveOptions, type DriveOrigin } from '@/lib/model';
 
 import { exists, insert, remove, update, type SqlConnection } from './connection';
 import { addTrackIfNew, type SavedCourse } from './tracks';
@@ -92,24 +92,15 @@ async function saveLaps(
   if (course) await insert(sql, 'open_courses', [{ driveId, course: JSON.stringify(course) }]);
 }
 
-/** Kept on the drive's own row, since the list shows it to everyone who reads km/h. */
-const zeroTo100KmhMs = (measurements: Measurement[]): number | null =>
-  measurements.flatMap(({ splits }) => splits).find(({ label }) => label === '0–100 km/h')?.ms ??
-  null;
-
-async function saveEnding(
+async function saveMeasurements(
   sql: SqlConnection,
-  { id: driveId, origin }: DriveHeader,
-  ending: DriveEnding,
+  driveId: string,
+  measurements: Measurement[],
 ): Promise<void> {
-  if (ending.finalSamples !== null) {
-    await clear(sql, 'samples', driveId);
-    await append(sql, 'samples', driveId, ending.finalSamples);
-  }
   await insert(
     sql,
     'measurements',
-    ending.measurements.map((measurement) => ({
+    measurements.map((measurement) => ({
       driveId,
       kind: measurement.kind,
       valid: measurement.valid,
@@ -122,6 +113,27 @@ async function saveEnding(
       splits: JSON.stringify(measurement.splits),
     })),
   );
+  // These are copied into rows of their own, since ranking them inside JSON is slow.
+  const splits = measurements.flatMap(({ splits, valid }) =>
+    splits.map(({ label, ms }) => ({ driveId, label, valid, timeMs: ms })),
+  );
+  await insert(
+    sql,
+    'ranked_splits',
+    KMH_MARKS.flatMap((mark) => splits.find(({ label }) => label === mark) ?? []),
+  );
+}
+
+async function saveEnding(
+  sql: SqlConnection,
+  { id: driveId, origin }: DriveHeader,
+  ending: DriveEnding,
+): Promise<void> {
+  if (ending.finalSamples !== null) {
+    await clear(sql, 'samples', driveId);
+    await append(sql, 'samples', driveId, ending.finalSamples);
+  }
+  await saveMeasurements(sql, driveId, ending.measurements);
   // From here on the track holds the course.
   await saveLaps(sql, driveId, { laps: ending.laps, course: null });
   if (ending.course) await addTrackIfNew(sql, ending.course, origin === 'demo');
@@ -131,7 +143,6 @@ async function saveEnding(
     status: 'complete',
     trackId: ending.course?.id ?? null,
     greenLightS: ending.greenLightS,
-    zeroTo100KmhMs: zeroTo100KmhMs(ending.measurements),
     startS,
     slopePct,
     slopeWarning,

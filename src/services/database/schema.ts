@@ -44,7 +44,6 @@ const MIGRATIONS = [
     slope_pct REAL,
     slope_warning INTEGER NOT NULL DEFAULT 0,
     invalid_reason TEXT,
-    zero_to_100_kmh_ms INTEGER,
     peaks TEXT
   );
   CREATE INDEX drives_by_time ON drives (status, started_at);
@@ -64,6 +63,14 @@ const MIGRATIONS = [
     splits TEXT NOT NULL,
     UNIQUE (drive_id, kind)
   );
+
+  CREATE TABLE ranked_splits (
+    drive_id TEXT NOT NULL REFERENCES drives ON DELETE CASCADE,
+    label TEXT NOT NULL,
+    valid INTEGER NOT NULL,
+    time_ms INTEGER NOT NULL,
+    PRIMARY KEY (drive_id, label)
+  ) WITHOUT ROWID;
 
   CREATE TABLE laps (
     drive_id TEXT NOT NULL REFERENCES drives ON DELETE CASCADE,

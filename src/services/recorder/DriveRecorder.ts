@@ -4,7 +4,7 @@ import type { DriveOrigin } from '@/lib/model';
 import { createDemoSource } from '@/services/sensors/demoSource';
 import { checkRecording, createFileSource } from '@/services/sensors/fileSource';
 import type { ChosenFile, Foreground, PhoneOptions, ReadingSource } from '@/services/sensors/types';
-import { demoDrive } from '@/simulator';
+import { DEMO_LAUNCH_S, demoDrive } from '@/simulator/demo';
 
 import { optionsOf } from './ending';
 import { Listeners } from './Listeners';
@@ -35,6 +35,9 @@ const IDLE: RecorderStatus = {
   importProgress: null,
 };
 
+const changesNothing = <State extends object>(state: State, changes: Partial<State>): boolean =>
+  (Object.keys(changes) as (keyof State)[]).every((field) => changes[field] === state[field]);
+
 /** Gives the pipeline to one source at a time, and tells subscribers what it is doing. */
 export class DriveRecorder implements Recorder {
   private readonly statusListeners = new Listeners();
@@ -54,6 +57,7 @@ export class DriveRecorder implements Recorder {
     pipeline.writer.errors.subscribe((saveError) => this.setStatus({ saveError }));
   }
 
+  readonly demoLaunchS = DEMO_LAUNCH_S;
   readonly getStatus = (): RecorderStatus => this.status;
   readonly subscribeStatus = this.statusListeners.subscribe;
   readonly getFrame = (): LiveFrame | null => this.frame;
@@ -61,6 +65,7 @@ export class DriveRecorder implements Recorder {
   readonly nowS = (): number | null => this.turn?.source?.nowS() ?? null;
 
   readonly configure = (changes: Partial<RecorderSettings>): void => {
+    if (changesNothing(this.settings, changes)) return;
     const previousMode = this.settings.mode;
     this.settings = { ...this.settings, ...changes };
     if (this.turn?.origin === 'phone') this.turn.session?.configure(this.settings);
@@ -211,8 +216,7 @@ export class DriveRecorder implements Recorder {
   }
 
   private setStatus(changes: Partial<RecorderStatus>): void {
-    const fields = Object.keys(changes) as (keyof RecorderStatus)[];
-    if (fields.every((field) => changes[field] === this.status[field])) return;
+    if (changesNothing(this.status, changes)) return;
     this.status = { ...this.status, ...changes };
     this.statusListeners.notify();
   }

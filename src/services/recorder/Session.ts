@@ -4,7 +4,7 @@ import type { LiveFrame } from '@/engine/frames';
 import type { EngineOptions } from '@/engine/options';
 import type { Reading } from '@/engine/readings';
 import type { DriveResult, Sample } from '@/engine/results';
-import type { DriveDetail, DriveOrigin, EngineValues } from '@/lib/model';
+import { timesLaps, type DriveDetail, type DriveOrigin, type EngineValues } from '@/lib/model';
 import type { Database } from '@/services/database/Database';
 import { roundReading } from '@/services/database/packedReadings';
 import type { ReadingSink } from '@/services/sensors/types';
@@ -37,12 +37,9 @@ interface Recording {
 
 /** One source's stay: an engine, and the drives that it finds on their way to storage. */
 export class Session implements ReadingSink {
-  /** These three are fit to be shown. */
+  /** These two are fit to be shown: what is withheld is already gone. */
   frame: LiveFrame | null = null;
   lastFinished: DriveDetail | null = null;
-  get drive(): ActiveDrive | null {
-    return this.recording?.shown ?? null;
-  }
   finishedCount = 0;
 
   private readonly engine: Engine;
@@ -67,6 +64,10 @@ export class Session implements ReadingSink {
     this.settings = settings;
     this.engineOptions = this.currentOptions();
     this.engine = new Engine(this.engineOptions, (event) => this.handle(event));
+  }
+
+  get drive(): ActiveDrive | null {
+    return this.recording?.shown ?? null;
   }
 
   receive(readings: readonly Reading[]): void {
@@ -141,12 +142,22 @@ export class Session implements ReadingSink {
 
   /** Configuring the engine ends its drive, so it waits until there is none. */
   private applyWaitingOptions(): void {
-    if (this.recording) return;
-    if (!this.hasNewSettings && this.coursesRevision === this.pipeline.courses.revision) return;
+    if (this.recording || !(this.hasNewSettings || this.canTakeNewCourses())) return;
     this.hasNewSettings = false;
     this.greenLightS = null;
     this.engineOptions = this.currentOptions();
     this.engine.configure(this.engineOptions);
+  }
+
+  /** Not on the move: a newly configured engine would start again straight after Stop. */
+  private canTakeNewCourses(): boolean {
+    const phase = this.frame?.phase;
+    return (
+      this.coursesRevision !== this.pipeline.courses.revision &&
+      timesLaps(this.engineOptions.mode) &&
+      phase !== 'idle' &&
+      phase !== 'recording'
+    );
   }
 
   private saveIfDue(timeS: number): void {

@@ -10,7 +10,7 @@ export interface RecorderPolicy {
   /** Whether the next valid 0-60 is past the free allowance. Never asked for a demo drive. */
   withholdsNextZeroToSixty(): boolean;
   /** A valid, real 0-60 was shown. Recovery can report a drive again, which must count once. */
-  countZeroToSixty(driveId: string, finishedAt: number): void;
+  countZeroToSixty(driveId: string, startedAt: number): void;
 }
 
 export interface RecorderSettings extends DriveOptions {
@@ -62,6 +62,8 @@ export interface Recorder {
   stopPhone(): void;
   /** Plays the current mode's demo drive. */
   startDemo(speed?: number): void;
+  /** When a demo vehicle moves off, on the readings' clock. */
+  readonly demoLaunchS: number;
   setDemoSpeed(speed: number): void;
   /** Resolves to the number of drives saved. Rejects with a plain message. */
   openRecording(file: ChosenFile): Promise<number>;

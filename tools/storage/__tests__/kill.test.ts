@@ -118,7 +118,7 @@ test.each(DRIVES)(
     expect(whole.drives).toHaveLength(mode === 'lap' ? 1 : 2);
     expect(whole.drives[0][mode === 'lap' ? 'laps' : 'measurements'].length).toBeGreaterThan(0);
 
-    const random = new Random(kills);
+    const random = new Random(1, mode);
     const points = Array.from({ length: kills }, () =>
       Math.ceil(random.between(0, whole.diskChanges)),
     );

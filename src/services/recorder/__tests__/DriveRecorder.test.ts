@@ -79,6 +79,22 @@ describe('from the phone', () => {
     expect(Math.abs(sample.rpm - rpmAt(sample.speedMps))).toBeLessThan(200);
   });
 
+  test('Stop on a new track starts no other drive, and the next outing knows the track', async () => {
+    const outing = [...demoDrive('lap')];
+    const onLastLap = Math.round(outing.length * 0.9);
+    await services.sense(outing.slice(0, onLastLap), { mode: 'lap' });
+    recorder.stopDrive();
+    await services.sense(outing.slice(onLastLap), {});
+    expect(recorder.getStatus().drive).toBeNull();
+
+    const laterS = Math.ceil(outing.at(-1).timeS);
+    await services.record(
+      outing.map((reading) => ({ ...reading, timeS: reading.timeS + laterS })),
+      {},
+    );
+    expect(await library.tracks()).toMatchObject([{ driveCount: 2 }]);
+  });
+
   test('deleting all data throws the drive in progress away too', async () => {
     await services.sense([...demoDrive('free')].slice(0, 1000), { mode: 'free' });
     expect(recorder.getStatus().drive).not.toBeNull();
@@ -97,9 +113,10 @@ describe('when storage is full', () => {
   test('it is shown, timing goes on, and the whole drive is saved once there is room', async () => {
     const readings = [...demoDrive('drag')];
     const expectedId = await services.record(readings, { mode: 'drag' });
-    await services.sense(readings.slice(0, 400), {});
+    const midRun = readings.findIndex((reading) => reading.timeS > 7);
+    await services.sense(readings.slice(0, midRun), {});
     await fill();
-    await services.sense(readings.slice(400), {});
+    await services.sense(readings.slice(midRun), {});
 
     const { saveError, lastFinished } = recorder.getStatus();
     const expected = await library.drive(expectedId, true);

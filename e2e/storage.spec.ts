@@ -1,0 +1,50 @@
+import { formatRecording } from '@/engine/recording';
+import { replay } from '@/engine/replay';
+import { formatLapTime } from '@/helpers/formatTime';
+import { demoSimulation } from '@/simulator';
+
+import { expect, launch, openRecording, openTab, tap, test, visibleText } from './support/app';
+
+test('an opened recording gives the engine’s lap times, also after a reload', async ({ page }) => {
+  const { readings } = demoSimulation('lap');
+  const [{ laps }] = replay(readings, { mode: 'lap' }).drives;
+  await launch(page, { pro: true });
+
+  await openRecording(page, formatRecording(readings, { mode: 'lap' }));
+  for (const lap of laps) {
+    await expect(visibleText(page, formatLapTime(lap.timeMs)).first()).toBeVisible();
+  }
+
+  await page.reload();
+  await openTab(page, 'History');
+  const best = laps.find((lap) => lap.isBest);
+  await expect(visibleText(page, formatLapTime(best.timeMs))).toBeVisible();
+});
+
+test('a drive that a closed page left unfinished is recovered', async ({ page }) => {
+  await launch(page, { settings: { mode: 'free' } });
+  await tap(page, 'Run demo');
+  await expect(page.getByTestId('cockpit-speed')).toHaveText(/^[4-9]\d/, { timeout: 60_000 });
+
+  await page.reload();
+  await openTab(page, 'History');
+  await expect(visibleText(page, /Demo vehicle/)).toBeVisible();
+});
+
+test('a second tab says where the drives are, and gets them once the first closes', async ({
+  page,
+  context,
+}) => {
+  await launch(page);
+  await openTab(page, 'History');
+  await expect(visibleText(page, /No drives yet/)).toBeVisible();
+
+  const second = await context.newPage();
+  await launch(second);
+  await openTab(second, 'History');
+  await expect(visibleText(second, /open in another tab/).last()).toBeVisible();
+
+  await page.close();
+  await tap(second, 'Try again');
+  await expect(visibleText(second, /No drives yet/)).toBeVisible();
+});
