@@ -46,8 +46,9 @@ export class Engine {
     this.log.add(raw, reading, this.gate.nowS);
     if (reading?.kind === 'motion') this.addMotion(reading);
     else if (reading && reading.timeS > (this.lastFix?.timeS ?? -Infinity)) this.addFix(reading);
-    const needsAllReadings = this.report.startS !== null && !(this.tracker instanceof OpenDrive);
-    if (!needsAllReadings) this.log.trim(this.gate.nowS, LEAD_IN_S / 10);
+    const isInRun = this.report.startS !== null && !(this.tracker instanceof OpenDrive);
+    this.gate.expectsNoPause = isInRun;
+    if (!isInRun) this.log.trim(this.gate.nowS, LEAD_IN_S / 10);
   }
 
   /** Lets a live source's timer keep the frames coming while no reading does. */

@@ -84,7 +84,7 @@ export class Simulation {
   /** The readings one at a time, in bounded memory however long the drive. */
   *stream(): Generator<Reading, void> {
     const { phone, mount, scenario, vehicle, clockOriginS } = this;
-    const gps = new GpsReceiver(phone, this.plane, this.random('gps'));
+    const gps = new GpsReceiver(phone, this.plane, this.random('gps'), this.random('gps speed'));
     const noise = this.random('motion');
     const motion = new MotionSensor(phone, mount, scenario.mountSlip, vehicle.vibration, noise);
     let before: Tick | undefined;

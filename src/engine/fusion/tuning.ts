@@ -87,11 +87,12 @@ export const ALIGNMENT = {
 export const NAVIGATOR = {
   accelBiasMps2: 0.08,
   accelScale: 0.01,
+  turnError: 0.01,
   accelBiasWalk: 0.002, // m/s²/√s
   gyroBiasWalk: 0.00008, // rad/s/√s
   /** Scale and axis errors, which grow with the signal. */
   accelErrorShare: 0.006, // √s
-  turnErrorShare: 0.006, // √s
+  turnErrorShare: 0.002, // √s
   lagWalk: 0.002, // s/√s
   /** Past velocities kept as states, so that a late speed corrects the time it was true at. */
   snapshots: 5,
@@ -112,8 +113,16 @@ export const GPS_AIDING = {
   sidewaysMps: [0.25, 0.08, 4],
   positionM: [0.6, 0.1, 15],
   driftMPerRootS: [0.25, 0.1, 4],
-  /** A phone that repeats its speeds also scatters them. */
-  repeatingSpeedMps: 0.5,
+  smoothingSigma: 0.15,
+  /** A speed that repeats while the true one changes by this much is stale. */
+  staleChangeMps: 0.8,
+  /** What to expect, or further allow for, once a receiver has shown itself rough. */
+  roughSpeedMps: 0.45,
+  roughDoublesMps2: 4,
+  roughLagSigmaS: 0.3,
+  roughHeadingLagS: 0.1,
+  roughPositionLagSigmaS: 0.5,
+  roughSmoothingSigma: 0.5,
   /** A fix further out than this has less and less say. */
   outlierSigmas: 3,
   /** Under this a receiver reports zero, or what is left of its last speed. */
@@ -127,6 +136,7 @@ export const GPS_AIDING = {
   /** Disagreeing with GPS by this much, for this long, ends the filter. */
   lostMps: 3,
   lostS: 1.9,
+  lostFixes: 3,
   lostWhileStillS: 4.5,
   /** Without a fix, the integrated speed is not worth showing for longer. */
   longestBlindS: 25,
@@ -139,7 +149,7 @@ export const STANDSTILL = {
   pushMps2: 0.15,
   turnRateRadS: 0.04,
   /** GPS has caught up with a stop after this long, and then overrules the filter's speed. */
-  reportedS: 2.8,
+  reportedS: 4.2,
   leaveMps: 0.08,
   speedSigmaMps: 0.015,
   /** The last frame with less push than this is taken as the start of movement. */
@@ -151,12 +161,17 @@ export const MOUNT = {
   sigmaRad: 0.08,
   walk: 0.001, // rad/√s
   everyS: 0.5,
-  /** How far travel strays from the long axis: always, and for each m/s² of acceleration. */
-  slipRad: [0.02, 0.012],
-  pitchRad: [0.008, 0.004],
-  /** The phone may sit this far from the point that the vehicle turns about. */
-  leverM: 1.5,
-  steepestSlope: 0.12,
+  /** How the body's attitude to its path follows acceleration, before it is learned. */
+  slipRadPerMps2: 0.006,
+  pitchRadPerMps2: 0.004,
+  leverM: 1,
+  /** How far travel strays from the long axis even so: first guess, floor and ceiling. */
+  slipRad: [0.03, 0.005, 0.2],
+  pitchRad: [0.015, 0.004, 0.1],
+  /** At this acceleration, travel strays twice as far. */
+  strayingMps2: 8,
+  /** Roads are level to within this, which bounds the tilt. */
+  slope: 0.07,
   /** Travel this far off the axis, for this long, means that the phone has slipped. */
   slippedRad: 0.25,
   slippedS: 2.5,

@@ -36,6 +36,8 @@ const isUsable = (motion: Motion): motion is GyroMotion =>
 export class ReadingGate {
   /** The latest time seen. */
   nowS = -Infinity;
+  /** During a run, a leap forward is the clock's doing. At other times it is a pause. */
+  expectsNoPause = false;
   private readonly offsetsS = { fix: 0, motion: 0 };
   private lastMotionS = -Infinity;
   /** In time order. */
@@ -94,6 +96,7 @@ export class ReadingGate {
   }
 
   private isOffClock({ kind, timeS }: CleanReading): boolean {
+    if (this.expectsNoPause && timeS > this.nowS + CLOCK.longestPauseS) return true;
     if (kind === 'motion') return timeS < this.lastMotionS || timeS < this.nowS - CLOCK.motionLateS;
     if (timeS < this.nowS - CLOCK.fixLateS) return true;
     return timeS < this.lastFixS && !this.fillsHole(timeS);

@@ -15,6 +15,8 @@ export const CLOCK = {
   motionDisorderS: 0.25,
   /** A locked phone hands over its fixes in batches of up to this age. */
   fixLateS: 40,
+  /** Longer than a run waits for GPS, so that an outage has ended it first. */
+  longestPauseS: 14,
   /** Enough fixes to recognise a late or repeated one by. */
   rememberedFixes: 120,
 };

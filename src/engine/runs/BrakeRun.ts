@@ -11,7 +11,9 @@ import { LiveValidity } from './validity';
 interface Stop {
   startS: number;
   distanceM: number;
+  /** The lowest reported speed, and how many fixes in a row have been well above it. */
   slowestMps: number;
+  gains: number;
   hasStood: boolean;
   /** When the fixes began to report a standstill. */
   reportedStopS: number | null;
@@ -21,6 +23,7 @@ interface Stop {
 export class BrakeRun implements DriveTracker {
   private stop: Stop | null = null;
   private isAboveEntry = false;
+  private reportedMps = 0;
   private latest: Estimate | null = null;
   private readonly validity = new LiveValidity();
 
@@ -31,13 +34,18 @@ export class BrakeRun implements DriveTracker {
 
   addFix(fix: Fix): void {
     this.validity.addFix(fix);
-    const { stop } = this;
+    const { stop, reportedMps: previousMps } = this;
+    const speedMps = fix.speedMps ?? this.latest?.speedMps ?? 0;
+    this.reportedMps = speedMps;
     if (!stop) return;
-    const speedMps = fix.speedMps ?? this.latest?.speedMps ?? Infinity;
     if (speedMps < BRAKE.stoppedReportMps) stop.reportedStopS ??= fix.timeS;
     else if (!stop.hasStood) stop.reportedStopS = null;
-    const hasSettled = fix.timeS - (stop.reportedStopS ?? Infinity) >= BRAKE.settleS;
-    if (stop.hasStood && hasSettled) this.finish();
+    const reportedStopS = fix.timeS - (stop.reportedStopS ?? Infinity);
+    stop.hasStood ||= reportedStopS >= BRAKE.settleS;
+    // The slowest is taken over two fixes, so that one wild speed neither sets nor passes it.
+    stop.slowestMps = Math.min(stop.slowestMps, Math.max(speedMps, previousMps));
+    stop.gains = speedMps > stop.slowestMps + BRAKE.abandonGainMps ? stop.gains + 1 : 0;
+    if (reportedStopS >= BRAKE.settleS || stop.gains >= 2) this.finish();
   }
 
   step(estimate: Estimate): LiveProgress {
@@ -82,12 +90,13 @@ export class BrakeRun implements DriveTracker {
     report.log.forgetBefore(latest.timeS - BRAKE.settleS);
   }
 
-  private start({ timeS, speedMps }: Estimate): void {
+  private start({ timeS }: Estimate): void {
     this.isAboveEntry = false;
     this.stop = {
       startS: timeS,
       distanceM: 0,
-      slowestMps: speedMps,
+      slowestMps: Infinity,
+      gains: 0,
       hasStood: false,
       reportedStopS: null,
     };
@@ -98,19 +107,12 @@ export class BrakeRun implements DriveTracker {
   private follow(stop: Stop, { timeS, speedMps, still }: Estimate, spanS: number): void {
     if (!stop.hasStood) stop.distanceM += speedMps * spanS;
     stop.hasStood ||= still;
-    stop.slowestMps = Math.min(stop.slowestMps, speedMps);
     if (
       this.isAboveEntry ||
-      (speedMps > stop.slowestMps + BRAKE.abandonGainMps && this.isGainReal(stop)) ||
       timeS - stop.startS > BRAKE.longestS ||
       this.validity.silenceS(timeS) > VALIDITY.gpsGoneS
     ) {
       this.finish();
     }
-  }
-
-  /** GPS alone overshoots the slowing and then comes back up, which is no new acceleration. */
-  private isGainReal(stop: Stop): boolean {
-    return stop.hasStood || this.latest?.usesMotion === true;
   }
 }

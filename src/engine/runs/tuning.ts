@@ -8,8 +8,8 @@ export const START = {
   scaleBySensitivity: { low: 1.5, normal: 1, high: 0.6 } satisfies Record<Sensitivity, number>,
   /** A shut door is over before this. */
   pushFrames: 3,
-  /** Rolling for this long without a trigger is not a standing start. */
-  disarmAfterS: 3,
+  /** GPS alone may take this long to show a launch. Any longer is no standing start. */
+  disarmAfterS: 4,
 };
 
 export const DRAG = {
@@ -64,4 +64,4 @@ export const VALIDITY = {
 };
 
 /** ± this many standard deviations hold about 95%. */
-export const BAND_SIGMAS = 2;
+export const BAND_SIGMAS = 1.85;

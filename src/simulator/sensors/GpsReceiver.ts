@@ -11,6 +11,7 @@ const HISTORY_TICKS = 1024;
 const DRIFT_TIME_S = 120;
 /** Keeps the drift smooth from fix to fix, as a receiver's own filter does. */
 const DRIFT_SMOOTHING_S = 15;
+const SPEED_DRIFT_TIME_S = 3;
 const RESIDUAL_FADE_S = 3;
 const SLOWEST_HEADING_MPS = 0.5;
 const TIMESTAMP_JITTER_S = 0.003;
@@ -51,11 +52,13 @@ export class GpsReceiver {
   private readonly drifts: Drift[];
   private last: Fix | null = null;
   private residualMps = 0;
+  private speedDriftMps = 0;
 
   constructor(
     private readonly model: GpsModel,
     private readonly plane: LocalPlane,
     private readonly random: Random,
+    private readonly speedDrift: Random,
   ) {
     const perAxisM = model.positionDriftM / Math.SQRT2;
     this.drifts = [perAxisM, perAxisM, model.altDriftM].map((size) => new Drift(size, random));
@@ -110,13 +113,19 @@ export class GpsReceiver {
     const speedMps = Math.abs(velocity.speedMps);
     if (speedMps > SLOWEST_HEADING_MPS) {
       this.residualMps = model.residualSpeedMps * random.between(0.4, 1);
-      return Math.max(0, speedMps + random.normal(model.speedNoiseMps));
+      return Math.max(0, speedMps + this.speedErrorMps() + random.normal(model.speedNoiseMps));
     }
     // Even a noisy receiver settles when it stands.
     const noiseMps = random.normal(Math.min(model.speedNoiseMps, 0.08));
     const shownMps = Math.max(this.residualMps, speedMps + noiseMps);
     this.residualMps *= Math.exp(-1 / model.gpsHz / RESIDUAL_FADE_S);
     return shownMps;
+  }
+
+  private speedErrorMps(): number {
+    const kept = Math.exp(-1 / this.model.gpsHz / SPEED_DRIFT_TIME_S);
+    const freshMps = this.speedDrift.normal(this.model.speedDriftMps * Math.sqrt(1 - kept ** 2));
+    return (this.speedDriftMps = this.speedDriftMps * kept + freshMps);
   }
 
   private headingDeg({ speedMps, headingRad }: Velocity): number | null {

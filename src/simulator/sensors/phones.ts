@@ -34,6 +34,8 @@ export interface GpsModel {
   altNoiseM: number;
   altDriftM: number;
   speedNoiseMps: number;
+  /** A further error in the speed that lasts some seconds. */
+  speedDriftMps: number;
   /** The chance that a fix repeats the last one's speed and heading. */
   speedRepeatChance: number;
   /** The most speed that lingers after a stop. */
@@ -68,6 +70,7 @@ const PERFECT: PhoneModel = {
   altNoiseM: 0,
   altDriftM: 0,
   speedNoiseMps: 0,
+  speedDriftMps: 0,
   speedRepeatChance: 0,
   residualSpeedMps: 0,
   hAccM: 3,
@@ -91,6 +94,7 @@ export function phoneOf(name: PhoneName, random: Random): PhoneModel {
     altNoiseM: 0.6,
     altDriftM: random.between(1.5, 3),
     speedNoiseMps: 0.08,
+    speedDriftMps: 0.04,
     hAccM: random.between(3, 4.2),
   };
   if (name === 'fast') {

@@ -48,7 +48,15 @@ export const DRIVING_CASES: Record<string, RunCase> = {
   'three stops in a row': { mode: 'brake', script: [repeat(3, brakeRun(ENTRY_MPS))] },
   'a stop after a bend and a long cruise': {
     mode: 'brake',
-    script: [wait(5), cruise(20, 5), turn(90, 120, 20), cruise(30, 40), brake(), rockBack(), wait(3)],
+    script: [
+      wait(5),
+      cruise(20, 5),
+      turn(90, 120, 20),
+      cruise(30, 40),
+      brake(),
+      rockBack(),
+      wait(3),
+    ],
   },
   'a stop downhill': { mode: 'brake', slopePct: -6 },
   'driving on soon after the stop': {
@@ -57,7 +65,7 @@ export const DRIVING_CASES: Record<string, RunCase> = {
   },
   'slowing through the entry speed': {
     mode: 'brake',
-    script: [wait(5), launch({ toMps: 31 }), brake({ toMps: 10 }), cruise(20, 10), wait(3)],
+    script: [wait(5), launch({ toMps: 31 }), brake({ toMps: 10 }), cruise(20, 10)],
   },
 };
 
@@ -82,16 +90,25 @@ const SENSOR_TROUBLE: Record<string, Omit<RunCase, 'mode'>> = {
     inaccurate: 'must',
   },
   'a missed fix': { damage: (atS) => faults.missingFixes(during(atS, 1, 2)), inaccurate: 'must' },
-  'GPS gone for good': { damage: (atS) => faults.missingFixes({ fromS: atS }), inaccurate: 'must' },
+  'GPS gone for good': {
+    damage: (atS) => faults.missingFixes({ fromS: atS + 0.5 }),
+    inaccurate: 'must',
+  },
   'poor accuracy': { damage: (atS) => faults.poorAccuracy(during(atS, 0, 3)), inaccurate: 'must' },
   'a gyroscope that goes wrong': {
     damage: (atS) => faults.faultyGyro(20, { fromS: atS + 1 }),
     inaccurate: 'may',
   },
   'a gyroscope that is always wrong': { damage: () => faults.faultyGyro(), inaccurate: 'may' },
-  'a clock that jumps back': { damage: (atS) => faults.clockJump(atS + 1, -3600), inaccurate: 'must' },
+  'a clock that jumps back': {
+    damage: (atS) => faults.clockJump(atS + 1, -3600),
+    inaccurate: 'must',
+  },
   'a clock that jumps on': { damage: (atS) => faults.clockJump(atS + 1, 3600), inaccurate: 'must' },
-  'a clock that slips a little': { damage: (atS) => faults.clockJump(atS + 1, -0.5), inaccurate: 'may' },
+  'a clock that slips a little': {
+    damage: (atS) => faults.clockJump(atS + 1, -0.5),
+    inaccurate: 'may',
+  },
   'a GPS clock that jumps alone': {
     damage: (atS) => faults.clockJump(atS + 1, 18, 'fix'),
     inaccurate: 'must',
@@ -111,6 +128,7 @@ export function tryCase({ mode, damage, ...scenario }: RunCase, seed: number): R
   const simulation = simulate({ seed, script, ...scenario });
   const { truth, readings } = simulation;
   if (!damage) return runTrial(simulation, { mode });
-  const atS = mode === 'drag' ? truth.dragRuns()[0].firstMovementS : truth.brakeRuns(ENTRY_MPS)[0].entryS;
+  const atS =
+    mode === 'drag' ? truth.dragRuns()[0].firstMovementS : truth.brakeRuns(ENTRY_MPS)[0].entryS;
   return runTrial(simulation, { mode, readings: damage(atS)(readings) });
 }

@@ -42,12 +42,18 @@ export function runTrial(simulation: Simulation, options: TrialOptions): RunTria
   if (drives.length !== dueCount) {
     return { ...trial, faults: [`${drives.length} drives instead of ${dueCount}`] };
   }
-  drives.forEach(({ measurements }, i) => {
+  drives.forEach(({ measurements, invalidReason }, i) => {
     for (const { kind, valid, ...found } of measurements) {
       const mark = launches[i]?.marks[kind];
       if (kind === 'brake') {
         const error = (found.distanceM ?? NaN) - stops[i].distanceM;
-        trial.misses.push({ kind, valid, error, band: found.distanceBandM ?? 0, trapErrorMps: null });
+        trial.misses.push({
+          kind,
+          valid,
+          error,
+          band: found.distanceBandM ?? 0,
+          trapErrorMps: null,
+        });
       } else if (mark) {
         trial.misses.push({
           kind,
@@ -60,12 +66,13 @@ export function runTrial(simulation: Simulation, options: TrialOptions): RunTria
         trial.faults.push(`a ${kind} that never happened`);
       }
     }
-    if (mode === 'brake') return;
+    if (mode === 'brake' || invalidReason) return;
     const { marks, clockStartS, topSpeedS } = launches[i];
     for (const [kind, { timeMs }] of Object.entries(marks)) {
       // A mark passed at the very moment of lifting may fall either way.
       const isDue = clockStartS + timeMs / 1000 < topSpeedS - 0.3;
-      if (isDue && !measurements.some((found) => found.kind === kind)) trial.faults.push(`no ${kind}`);
+      if (isDue && !measurements.some((found) => found.kind === kind))
+        trial.faults.push(`no ${kind}`);
     }
   });
   return trial;

@@ -5,7 +5,7 @@ import type { Fix } from '../../readings';
 import { GRAVITY_MPS2, RAD_PER_DEG } from '../../units';
 import type { Estimate } from '../estimate';
 import type { MotionWindow } from '../MotionWindow';
-import { CALIBRATION, G_METER, GPS_AIDING, STILL_SPEED_MPS } from '../tuning';
+import { CALIBRATION, G_METER, GPS_AIDING, GPS_QUALITY, STILL_SPEED_MPS } from '../tuning';
 import type { Compass } from './Compass';
 import { GSmoother } from './GSmoother';
 import { LeanGauge } from './LeanGauge';
@@ -15,6 +15,7 @@ import { PositionAiding } from './PositionAiding';
 import type { Receiver } from './Receiver';
 import { SpeedAiding } from './SpeedAiding';
 import { Standstill } from './Standstill';
+import { POSITION_LAG, SMOOTHING, SPEED_LAG } from './states';
 
 /** One life of the live filter: from a known attitude until it loses track. */
 export class InertialFilter {
@@ -28,9 +29,10 @@ export class InertialFilter {
   private readonly along = new GSmoother();
   private readonly rightward = new GSmoother();
   private leanRad = 0;
+  private allowsForRoughness = false;
   private lastFixS: number;
   private reportedStillSinceS: number | null = null;
-  private disagreeingSinceS: number | null = null;
+  private disagreement: { sinceS: number; fixes: number } | null = null;
   private disagreesWithGps = false;
 
   /** A filter that starts with a compass starts on the move. */
@@ -93,6 +95,8 @@ export class InertialFilter {
     const reportsStill = (fix.speedMps ?? Infinity) < CALIBRATION.stillReportMps;
     this.reportedStillSinceS = reportsStill ? (this.reportedStillSinceS ?? fix.timeS) : null;
     this.lastFixS = fix.timeS;
+    if ((fix.hAccM ?? 0) > GPS_QUALITY.goodAccuracyM && !still) this.receiver.expectRoughness();
+    if (this.receiver.isRough && !this.allowsForRoughness) this.allowForRoughness();
     let missMps = still ? fix.speedMps : speeds.addSpeed(fix);
     navigator.settle();
     if (!positions.compass) positions.findNorth(fix, speeds.lagS, still);
@@ -148,14 +152,31 @@ export class InertialFilter {
     return unit(plusScaled(path, unit([ahead[0], ahead[1], 0]), 1 - share));
   }
 
+  private allowForRoughness(): void {
+    const { covariance } = this.navigator;
+    this.allowsForRoughness = true;
+    covariance.addVariance(SPEED_LAG, GPS_AIDING.roughLagSigmaS ** 2);
+    covariance.addVariance(POSITION_LAG, GPS_AIDING.roughPositionLagSigmaS ** 2);
+    covariance.addVariance(SMOOTHING, GPS_AIDING.roughSmoothingSigma ** 2);
+  }
+
   private judge(timeS: number, missMps: number): void {
     const { sinceS } = this.standstill;
     const isCatchingUp =
       sinceS !== null && sinceS > this.startS && timeS - sinceS < GPS_AIDING.longestLagS;
-    const limitMps = sinceS === null ? GPS_AIDING.lostMps : GPS_AIDING.lostMps / 2;
-    this.disagreeingSinceS =
-      missMps > limitMps && !isCatchingUp ? (this.disagreeingSinceS ?? timeS) : null;
+    const limitMps =
+      sinceS === null
+        ? GPS_AIDING.lostMps + 2 * Math.sqrt(this.receiver.speed.variance)
+        : GPS_AIDING.lostMps / 2;
+    if (missMps < limitMps || isCatchingUp) {
+      this.disagreement = null;
+      return;
+    }
+    this.disagreement ??= { sinceS: timeS, fixes: 0 };
+    this.disagreement.fixes += 1;
     const patienceS = sinceS === null ? GPS_AIDING.lostS : GPS_AIDING.lostWhileStillS;
-    this.disagreesWithGps = timeS - (this.disagreeingSinceS ?? timeS) > patienceS;
+    this.disagreesWithGps =
+      this.disagreement.fixes >= GPS_AIDING.lostFixes &&
+      timeS - this.disagreement.sinceS > patienceS;
   }
 }

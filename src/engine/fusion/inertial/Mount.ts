@@ -1,18 +1,21 @@
 import { toLevel, toPhone } from '../../math/attitude';
-import type { Weights } from '../../math/Covariance';
+import { weighted, type Weights } from '../../math/Covariance';
 import {
   across,
   cross,
   dot,
   length,
   levelLength,
+  minus,
   plusScaled,
   unit,
+  ZERO,
   type Vector,
 } from '../../math/vector';
 import { MOUNT } from '../tuning';
 import { inPhoneAxes, type Navigator } from './Navigator';
-import { MOUNT_PITCH, MOUNT_YAW, TILT, VELOCITY } from './states';
+import { NoiseLevel } from './NoiseLevel';
+import { LEVER, MOUNT_PITCH, MOUNT_YAW, PITCH_GAIN, SLIP_GAIN, TILT, VELOCITY } from './states';
 
 /** Learns which way the vehicle points in the phone, and holds its travel to that axis. */
 export class Mount {
@@ -21,7 +24,16 @@ export class Mount {
   private checkedS = -Infinity;
   private slippedSinceS: number | null = null;
 
-  constructor(private readonly navigator: Navigator) {}
+  /** Smoothed, as the body follows it and as its noise would bias the gains. */
+  private accelMps2 = ZERO;
+  private readonly slip = new NoiseLevel(MOUNT.slipRad);
+  private readonly pitch = new NoiseLevel(MOUNT.pitchRad);
+
+  constructor(private readonly navigator: Navigator) {
+    navigator.covariance.addVariance(SLIP_GAIN, MOUNT.slipRadPerMps2 ** 2);
+    navigator.covariance.addVariance(PITCH_GAIN, MOUNT.pitchRadPerMps2 ** 2);
+    navigator.covariance.addVariance(LEVER, MOUNT.leverM ** 2);
+  }
 
   /** The vehicle's long axis in the level frame. */
   get ahead(): Vector | null {
@@ -32,6 +44,7 @@ export class Mount {
   update(maySlide: boolean): void {
     const { navigator } = this;
     const { velocityMps, timeS } = navigator;
+    this.accelMps2 = plusScaled(this.accelMps2, minus(navigator.accelMps2, this.accelMps2), 0.3);
     const speedMps = levelLength(velocityMps);
     if (speedMps < MOUNT.learnAboveMps) this.slippedSinceS = null;
     if (speedMps < (this.forward ? 1 : MOUNT.learnAboveMps)) return;
@@ -50,12 +63,7 @@ export class Mount {
     ) {
       return this.learnFromTravel();
     }
-    navigator.observe(
-      [[VELOCITY + 2, 1]],
-      -velocityMps[2],
-      (MOUNT.steepestSlope * speedMps) ** 2 * 10,
-      3,
-    );
+    navigator.observe([[VELOCITY + 2, 1]], -velocityMps[2], (MOUNT.slope * speedMps) ** 2, 3);
     if (hasSlipped) navigator.settle();
     else this.holdToAxis(ahead, isCalm);
   }
@@ -71,24 +79,35 @@ export class Mount {
 
   private holdToAxis(ahead: Vector, isGripping: boolean): void {
     const { navigator } = this;
-    const { velocityMps, accelMps2, turnRateRadS, corrections } = navigator;
+    const { velocityMps, turnRateRadS, corrections } = navigator;
+    const { accelMps2 } = this;
     const left = unit([-ahead[1], ahead[0], 0]);
     const above = cross(ahead, left);
     const alongMps = dot(velocityMps, ahead);
-    const leverMps = MOUNT.leverM * length(turnRateRadS);
-    const hold = (axis: Vector, state: number, [alwaysRad, perMps2]: number[]): void => {
-      const strayMps = Math.abs(alongMps) * (alwaysRad + perMps2 * levelLength(accelMps2));
+    const hold = (
+      axis: Vector,
+      state: number,
+      gain: number,
+      pushMps2: number,
+      stray: NoiseLevel,
+    ): void => {
+      // The body points where it is pushed, by the gain, so its travel trails to the other side.
+      const learned: Weights = [[gain, alongMps * pushMps2]];
+      if (axis === left) learned.push([LEVER, -turnRateRadS[2]]);
       const weights: Weights = [
         ...inPhoneAxes(VELOCITY, axis, 1),
         ...inPhoneAxes(TILT, cross(axis, velocityMps), 1),
         [state, -alongMps],
+        ...learned,
       ];
       navigator.covariance.addVariance(state, MOUNT.walk ** 2 * MOUNT.everyS);
-      const variance = strayMps ** 2 + (leverMps * (axis === left ? 1 : 0.3)) ** 2 + 0.01;
-      navigator.observe(weights, -dot(velocityMps, axis), variance, 2);
+      const reachMps = Math.abs(alongMps) * (1 + levelLength(accelMps2) / MOUNT.strayingMps2);
+      const variance = stray.variance * reachMps ** 2 + 0.05 ** 2;
+      const residual = -dot(velocityMps, axis) - weighted(learned, corrections);
+      stray.learn(navigator.observe(weights, residual, variance, 2));
     };
-    if (isGripping) hold(left, MOUNT_YAW, MOUNT.slipRad);
-    hold(above, MOUNT_PITCH, MOUNT.pitchRad);
+    if (isGripping) hold(left, MOUNT_YAW, SLIP_GAIN, dot(accelMps2, left), this.slip);
+    hold(above, MOUNT_PITCH, PITCH_GAIN, dot(accelMps2, ahead), this.pitch);
     const { attitude } = navigator;
     navigator.settle();
     const turned = plusScaled(

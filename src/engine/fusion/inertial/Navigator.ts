@@ -12,6 +12,7 @@ import {
   POSITION,
   STATE_COUNT,
   TILT,
+  TURN_ERROR,
   VELOCITY,
 } from './states';
 import { VelocityHistory } from './VelocityHistory';
@@ -30,6 +31,15 @@ export interface Surprise {
   sigmas: number;
   noiseShare: number;
 }
+
+const NOTHING_OWED = {
+  spanS: 0,
+  gainMps: ZERO,
+  yawRad: 0,
+  speedVariance: 0,
+  climbVariance: 0,
+  tiltVariance: 0,
+};
 
 /**
  * Integrates the motion readings in a level frame, with an error-state Kalman filter beside it.
@@ -53,7 +63,7 @@ export class Navigator {
   private readonly errors = new Float64Array(STATE_COUNT);
   private accelBiasMps2: Vector;
   /** What the covariance has yet to catch up with. */
-  private owed = { spanS: 0, gainMps: ZERO, speedVariance: 0, climbVariance: 0, tiltVariance: 0 };
+  private owed = { ...NOTHING_OWED };
 
   constructor(start: NavigatorStart) {
     this.timeS = start.timeS;
@@ -69,6 +79,7 @@ export class Navigator {
       covariance.addVariance(TILT + axis, (axis < 2 ? tiltRad : yawRad) ** 2);
       covariance.addVariance(GYRO_BIAS + axis, gyroBiasRadS ** 2);
       covariance.addVariance(ACCEL_BIAS + axis, NAVIGATOR.accelBiasMps2 ** 2);
+      covariance.addVariance(TURN_ERROR + axis, NAVIGATOR.turnError ** 2);
     }
     covariance.addVariance(ACCEL_SCALE, NAVIGATOR.accelScale ** 2);
     // "Down" was read with the biased accelerometer, so the two errors cancel until the phone turns.
@@ -80,7 +91,13 @@ export class Navigator {
   /** True when it took a snapshot of the velocity. */
   advance(step: MotionStep, noise: MotionWindow): boolean {
     const spanS = step.timeS - this.timeS;
-    const turnRad = scaled(minus(step.turnRateRadS, this.gyroBiasRadS), spanS);
+    const rateRadS = minus(step.turnRateRadS, this.gyroBiasRadS);
+    const yawRad = dot(rateRadS, this.attitude[2]) * spanS;
+    const turnRad = plusScaled(
+      scaled(rateRadS, spanS),
+      threeFrom(this.corrections, TURN_ERROR),
+      -yawRad,
+    );
     const before = this.accelerationOf(step.forceMps2);
     this.attitude = afterTurn(this.attitude, turnRad);
     const gainMps = scaled(plus(before, this.accelerationOf(step.forceMps2)), spanS / 2);
@@ -99,6 +116,7 @@ export class Navigator {
     const { owed } = this;
     this.speedVariancePerS = noise.levelVariance * spanS;
     owed.spanS += spanS;
+    owed.yawRad += yawRad;
     owed.gainMps = plus(owed.gainMps, gainMps);
     owed.speedVariance += (noise.levelVariance + stepVariance) * spanS ** 2 + scaleVariance;
     owed.climbVariance += noise.verticalVariance * spanS ** 2 + scaleVariance;
@@ -132,7 +150,7 @@ export class Navigator {
   /** Moves the errors found into the estimate. */
   settle(): void {
     const { errors } = this;
-    const three = (first: number): Vector => [errors[first], errors[first + 1], errors[first + 2]];
+    const three = (first: number): Vector => threeFrom(errors, first);
     this.positionM = plus(this.positionM, [errors[POSITION], errors[POSITION + 1], 0]);
     this.velocityMps = plus(this.velocityMps, three(VELOCITY));
     this.attitude = afterTurn(this.attitude, toPhone(this.attitude, three(TILT)));
@@ -161,9 +179,9 @@ export class Navigator {
 
   private catchUp(): void {
     const { covariance, attitude } = this;
-    const { spanS, gainMps, speedVariance, climbVariance, tiltVariance } = this.owed;
+    const { spanS, gainMps, yawRad, speedVariance, climbVariance, tiltVariance } = this.owed;
     if (spanS === 0) return;
-    this.owed = { spanS: 0, gainMps: ZERO, speedVariance: 0, climbVariance: 0, tiltVariance: 0 };
+    this.owed = { ...NOTHING_OWED };
     const impulse = [gainMps[0], gainMps[1], gainMps[2] + GRAVITY_MPS2 * spanS];
     for (const axis of [0, 1]) covariance.accumulate(POSITION + axis, [[VELOCITY + axis, spanS]]);
     for (let axis = 0; axis < 3; axis++) {
@@ -175,13 +193,22 @@ export class Navigator {
       covariance.addVariance(VELOCITY + axis, axis < 2 ? speedVariance : climbVariance);
     }
     for (let axis = 0; axis < 3; axis++) {
-      covariance.accumulate(TILT + axis, inPhoneAxes(GYRO_BIAS, attitude[axis], -spanS));
+      covariance.accumulate(TILT + axis, [
+        ...inPhoneAxes(GYRO_BIAS, attitude[axis], -spanS),
+        ...inPhoneAxes(TURN_ERROR, attitude[axis], -yawRad),
+      ]);
       covariance.addVariance(TILT + axis, tiltVariance);
       covariance.addVariance(GYRO_BIAS + axis, NAVIGATOR.gyroBiasWalk ** 2 * spanS);
       covariance.addVariance(ACCEL_BIAS + axis, NAVIGATOR.accelBiasWalk ** 2 * spanS);
     }
   }
 }
+
+const threeFrom = (values: Float64Array, first: number): Vector => [
+  values[first],
+  values[first + 1],
+  values[first + 2],
+];
 
 /** Weights on the three states from `first` on, along `axis`. */
 export const inPhoneAxes = (first: number, axis: Vector, by: number): Weights => [

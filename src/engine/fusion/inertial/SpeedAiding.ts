@@ -1,16 +1,19 @@
-import { clamp, wrapAngle } from '../../math/scalar';
-import { steps } from '../../math/series';
-import { levelLength, minus, unit } from '../../math/vector';
+import { clamp, lerp, wrapAngle } from '../../math/scalar';
+import { mean, steps } from '../../math/series';
+import { levelLength, meanVector, minus, plusScaled, unit } from '../../math/vector';
 import type { Fix } from '../../readings';
 import { RAD_PER_DEG } from '../../units';
 import { GPS_AIDING, NAVIGATOR } from '../tuning';
 import type { Compass } from './Compass';
 import type { Navigator } from './Navigator';
 import type { Receiver } from './Receiver';
-import { SPEED_LAG } from './states';
+import { SMOOTHING, SPEED_LAG } from './states';
 
 /** Slopes are taken over at least this much time each way, or they would be vibration. */
 const SLOPE_REACH_S = 0.2;
+
+/** A low-pass filter averages the past at these multiples of its time constant, in equal parts. */
+const FILTER_TAPS = [0.09, 0.29, 0.54, 0.88, 1.41, 2.79];
 
 /** Applies GPS speeds and headings at the past time when they were true, and learns that lag. */
 export class SpeedAiding {
@@ -23,11 +26,16 @@ export class SpeedAiding {
   ) {
     this.startLagS = receiver.speedLag.meanS;
     navigator.covariance.addVariance(SPEED_LAG, receiver.speedLag.variance);
+    navigator.covariance.addVariance(SMOOTHING, GPS_AIDING.smoothingSigma ** 2);
   }
 
   get lagS(): number {
     const lagS = this.startLagS + this.navigator.corrections[SPEED_LAG];
     return clamp(lagS, GPS_AIDING.shortestLagS, GPS_AIDING.longestLagS);
+  }
+
+  private get smoothingShare(): number {
+    return clamp(this.navigator.corrections[SMOOTHING], -0.2, 1.2);
   }
 
   get lagVariance(): number {
@@ -42,15 +50,16 @@ export class SpeedAiding {
     if (speedMps === null || timeS - this.lagS < navigator.history.oldestS) return null;
     const spanS = timeS - (last?.timeS ?? timeS);
     navigator.covariance.addVariance(SPEED_LAG, NAVIGATOR.lagWalk ** 2 * spanS);
-    const speedAt = (lagS: number): number => levelLength(navigator.history.at(timeS - lagS));
-    if (speedMps === last?.speedMps && speedMps > 0) {
-      if (Math.abs(speedAt(this.lagS) - speedAt(this.lagS + spanS)) > 1) {
-        receiver.speed.variance = Math.max(
-          receiver.speed.variance,
-          GPS_AIDING.repeatingSpeedMps ** 2,
-        );
-      }
-      if (speedMps > GPS_AIDING.slowestSpeedMps) return null;
+    const delayedAt = (lagS: number): number => levelLength(navigator.history.at(timeS - lagS));
+    const filteredAt = (lagS: number): number =>
+      mean(FILTER_TAPS.map((tap) => delayedAt(tap * lagS)));
+    const { smoothingShare } = this;
+    const speedAt = (lagS: number): number =>
+      lerp(delayedAt(lagS), filteredAt(lagS), smoothingShare);
+    if (speedMps === last?.speedMps && speedMps > GPS_AIDING.slowestSpeedMps) {
+      const changeMps = Math.abs(delayedAt(this.lagS) - delayedAt(this.lagS + spanS));
+      if (changeMps > GPS_AIDING.staleChangeMps) receiver.expectRoughness();
+      return null;
     }
     const [lagS, reachS] = this.likeliestLag(speedMps, speedAt);
     const trueAtS = timeS - lagS;
@@ -58,6 +67,9 @@ export class SpeedAiding {
     const [x, y] = unit(navigator.history.at(trueAtS));
     const weights = navigator.history.weightsAt(trueAtS, x, y);
     if (speedMps < GPS_AIDING.slowestSpeedMps) {
+      // Just after a launch, a zero says only that the speed is late, or stale as well.
+      const isBehindLaunch = delayedAt(GPS_AIDING.longestLagS + 1) < GPS_AIDING.slowestSpeedMps;
+      if (isBehindLaunch && missMps < -GPS_AIDING.slowestSpeedMps) return null;
       navigator.observe(
         weights,
         missMps,
@@ -70,9 +82,11 @@ export class SpeedAiding {
     const slope = (later - earlier) / (2 * reachS);
     const bendMps =
       ((later + earlier) / 2 - speedAt(lagS)) * Math.min(1, this.lagVariance / reachS ** 2);
-    weights.push([SPEED_LAG, slope]);
+    weights.push([SPEED_LAG, slope], [SMOOTHING, filteredAt(lagS) - delayedAt(lagS)]);
+    // A rough receiver's lag varies from fix to fix.
+    const jitter = receiver.isRough ? (slope / GPS_AIDING.roughDoublesMps2) ** 2 : 0;
     const variance =
-      receiver.speed.variance +
+      receiver.speed.variance * (1 + jitter) +
       bendMps ** 2 +
       navigator.speedVariancePerS * navigator.history.unheldS(trueAtS);
     const residual = missMps + slope * (lagS - this.lagS);
@@ -85,7 +99,11 @@ export class SpeedAiding {
     const { navigator, receiver } = this;
     const trueAtS = timeS - this.lagS;
     if (headingDeg === null || trueAtS < navigator.history.oldestS) return null;
-    const velocity = navigator.history.at(trueAtS);
+    const delayed = navigator.history.at(trueAtS);
+    const filtered = meanVector(
+      FILTER_TAPS.map((tap) => navigator.history.at(timeS - tap * this.lagS)),
+    );
+    const velocity = plusScaled(delayed, minus(filtered, delayed), this.smoothingShare);
     const pastMps = levelLength(velocity);
     if (Math.min(pastMps, speedMps ?? pastMps) < GPS_AIDING.slowestHeadingMps) return null;
     const rightMps = pastMps * wrapAngle(headingDeg * RAD_PER_DEG - compass.courseOf(velocity));
@@ -95,7 +113,9 @@ export class SpeedAiding {
       navigator.history.at(trueAtS - SLOPE_REACH_S),
     );
     const rightMps2 = (change[0] * y - change[1] * x) / (2 * SLOPE_REACH_S);
-    const variance = receiver.sideways.variance + this.lagVariance * rightMps2 ** 2;
+    const lagVariance =
+      this.lagVariance + (receiver.isRough ? GPS_AIDING.roughHeadingLagS ** 2 : 0);
+    const variance = receiver.sideways.variance + lagVariance * rightMps2 ** 2;
     const weights = navigator.history.weightsAt(trueAtS, y, -x);
     receiver.sideways.learn(
       navigator.observe(weights, rightMps, variance, GPS_AIDING.outlierSigmas),

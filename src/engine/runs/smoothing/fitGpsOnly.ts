@@ -21,12 +21,16 @@ export function fitGpsOnly(window: RunWindow): { pass: Pass; onset: Onset } {
   const second = waypoints.find(({ timeS }) => timeS > 0.9) ?? waypoints[moving];
   const { timeS: firstS, roughSpeedMps: firstMps } = waypoints[first];
   const seenMps2 = (second.roughSpeedMps - firstMps) / (second.timeS - firstS || 1);
-  let accelMps2 = Math.max(seenMps2, firstMps / (firstS - still.timeS), 0.3);
+  let accelMps2 = Math.max(
+    seenMps2,
+    (firstMps - still.roughSpeedMps) / (firstS - still.timeS),
+    0.3,
+  );
 
   // The start lies before the first speed, and not long before the last fix that showed none.
   const riseS = direction > 0 ? ONSET.typicalRiseS : ONSET.stopRiseS;
   const unseenMps = Math.max(still.roughSpeedMps, STILL_SPEED_MPS) + STILL_SPEED_MPS;
-  const staleS = window.repeatShare > FIT.repeatingShare ? firstS - still.timeS : 0;
+  const staleS = window.repeatsSpeeds ? firstS - still.timeS : 0;
   const earliestS = still.timeS - riseS - unseenMps / accelMps2 - staleS;
   const [middleS, spreadS] = [(earliestS + firstS) / 2, (firstS - earliestS) / 3];
   let startS = clamp(firstS - firstMps / accelMps2 - riseS, earliestS, firstS);
@@ -35,7 +39,7 @@ export function fitGpsOnly(window: RunWindow): { pass: Pass; onset: Onset } {
   const endS = waypoints[waypoints.length - 1].timeS + (direction > 0 ? LAG.longestS : 0);
   const hasSpeeds = waypoints.some(({ speedMps }) => (speedMps ?? 0) > WINDOW.movingReportMps);
   let pass: Pass | undefined;
-  for (let i = 0; i < FIT.openPasses + FIT.closingPasses; i++) {
+  for (let i = 0; i < FIT.gpsOnlyPasses; i++) {
     if (pass) {
       const errors = pass.smoothed.states[0];
       accelMps2 = Math.max(0.3, accelMps2 + errors[STATE.accelMps2]);

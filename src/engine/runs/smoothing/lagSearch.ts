@@ -1,5 +1,5 @@
-import { cheapest, steps, valueAt, type Series } from '../../math/series';
-import { LAG, REST } from './tuning';
+import { cheapest, mean, steps, valueAt, type Series } from '../../math/series';
+import { LAG, REST, WINDOW } from './tuning';
 import type { RunWindow } from './window';
 
 /**
@@ -10,14 +10,17 @@ export function searchLag(window: RunWindow, speed: Series): { lagS: number; mis
   const near = window.waypoints.filter(({ timeS }) => Math.abs(timeS) <= REST.compareS);
   const stride = Math.ceil(near.length / 15);
   const compared = near.filter((_, i) => i % stride === 0);
+  // A missing, wild or repeated speed still hints at where the run is, so it keeps a small say.
+  const says = compared.map(({ speedMps, roughSpeedMps }) =>
+    speedMps === null && roughSpeedMps > WINDOW.stillReportMps ? 0.1 : 1,
+  );
   const misfitOf = (lagS: number): number =>
-    compared.reduce(
-      (sum, { timeS, speedMps, roughSpeedMps }) =>
-        sum +
-        (speedMps === null && roughSpeedMps > 1 && window.repeatShare > 0 ? 0.2 : 1) *
-          Math.abs(valueAt(speed, timeS - lagS) - roughSpeedMps),
-      0,
-    ) / compared.length;
+    mean(
+      compared.map(
+        ({ timeS, roughSpeedMps }, i) =>
+          says[i] * Math.abs(valueAt(speed, timeS - lagS) - roughSpeedMps),
+      ),
+    ) / mean(says);
   const lags = steps(LAG.shortestS, LAG.longestS, 0.05).map((lagS) => window.direction * lagS);
   const lagS = cheapest(lags, misfitOf);
   return { lagS, misfitMps: misfitOf(lagS) };

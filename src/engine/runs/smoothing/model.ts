@@ -1,5 +1,5 @@
 import type { Weights } from '../../math/Covariance';
-import { clamp } from '../../math/scalar';
+import { clamp, lerp } from '../../math/scalar';
 import { median, slopeAt, valueAt, type Series } from '../../math/series';
 import { GRAVITY_MPS2 } from '../../units';
 import type { Carrier } from './carrier';
@@ -22,6 +22,10 @@ export const STATE = {
   /** The road's slope since the start, times gravity. */
   slopeMps2: 8,
   pitchShare: 9,
+  /** 0 for a receiver that delays its speed, and 1 for one whose lag is all a low-pass filter. */
+  smoothingShare: 10,
+  /** The part of the GPS speed's error that lasts from fix to fix. */
+  speedErrorMps: 11,
 } as const;
 
 export type NoiseKind = keyof typeof NOISE;
@@ -33,8 +37,7 @@ export interface Guess {
   pathOffsetM: Series | null;
   speedLagS: number;
   positionLagS: number;
-  /** The time constant of the receiver's own speed filter, which is part of the lag. */
-  smoothingS: number;
+  smoothingShare: number;
   variances: Record<NoiseKind, number>;
 }
 
@@ -83,8 +86,11 @@ function dynamicsAt({ carrier, epochsS }: Problem, guess: Guess, k: number): Epo
     ],
     [STATE.accelMps2, [[STATE.accelDriftMps3, spanS]]],
   );
+  const kept = Math.exp(-spanS / FIT.speedErrorS);
+  epoch.flows.push([STATE.speedErrorMps, [[STATE.speedErrorMps, kept - 1]]]);
+  wander(STATE.speedErrorMps, 'speedDrift', 1 - kept ** 2);
   const travelM = Math.abs(gained(guess.distanceM));
-  wander(STATE.pathOffsetM, 'positionDrift', spanS * (1 + (PRIOR.pathScale * travelM) ** 2));
+  wander(STATE.pathOffsetM, 'positionDrift', spanS);
   if (!isSensed) {
     wander(STATE.speedMps, 'gearChange', spanS);
     wander(STATE.accelMps2, 'jerk', spanS);
@@ -120,26 +126,38 @@ interface Sighting {
   /** Against the carrier, and against the last guess. */
   value: number;
   residual: number;
+  /** How many times noisier than the rest it is. */
+  spread: number;
   weigh(offsetS: number): Weights;
 }
 
 function speedSightings({ window, carrier }: Problem, guess: Guess): Sighting[] {
-  const heard = lowPassed(carrier.speedMps, guess.smoothingS, window.direction);
+  const filtered = lowPassed(guess.speedMps, guess.speedLagS);
+  const share = guess.smoothingShare;
   return window.waypoints.flatMap(({ timeS: reportedS, speedMps }) => {
     const timeS = reportedS - guess.speedLagS;
     if (speedMps === null || speedMps < WINDOW.stillReportMps) return [];
     if (timeS < carrier.speedMps.timesS[0] - 1) return [];
-    const value = speedMps - valueAt(heard, timeS);
-    const errorMps = valueAt(guess.speedMps, timeS) - valueAt(carrier.speedMps, timeS);
-    const accelMps2 = slopeAt(guess.speedMps, timeS, 0.1 + guess.smoothingS);
+    const guessedMps = valueAt(guess.speedMps, timeS);
+    const blurMps = valueAt(filtered, reportedS) - guessedMps;
+    const sharpMps = speedMps - share * blurMps;
+    const accelMps2 = lerp(
+      slopeAt(guess.speedMps, timeS, 0.1),
+      slopeAt(filtered, reportedS, 0.1),
+      share,
+    );
     const carriedMps2 = carrier.sensed ? valueAt(carrier.accelMps2, timeS) : 0;
     const weigh = (offsetS: number): Weights => [
       [STATE.speedMps, 1],
       [STATE.accelMps2, offsetS],
       [STATE.accelScale, offsetS * carriedMps2],
       [STATE.speedLagS, -accelMps2],
+      [STATE.smoothingShare, blurMps],
+      [STATE.speedErrorMps, 1],
     ];
-    return { kind: 'speed', timeS, value, residual: value - errorMps, weigh };
+    const value = sharpMps - valueAt(carrier.speedMps, timeS);
+    const spread = window.repeatsSpeeds ? Math.hypot(1, accelMps2 / FIT.repeatingDoublesMps2) : 1;
+    return { kind: 'speed', timeS, value, residual: sharpMps - guessedMps, spread, weigh };
   });
 }
 
@@ -157,7 +175,7 @@ function positionSightings({ path, carrier }: Problem, guess: Guess): Sighting[]
       [STATE.positionLagS, -speedMps],
     ];
     const value = distanceM - valueAt(carrier.distanceM, timeS);
-    return { kind: 'position', timeS, value, residual: distanceM - guessedM, weigh };
+    return { kind: 'position', timeS, value, residual: distanceM - guessedM, spread: 1, weigh };
   });
 }
 
@@ -171,16 +189,16 @@ function addToEpochs(
   if (sightings.length === 0) return;
   const { kind } = sightings[0];
   const variance = guess.variances[kind];
-  const scatter = 1.5 * median(sightings.map(({ residual }) => Math.abs(residual)));
-  const limit = guess.pathOffsetM
-    ? FIT.outlierSigmas * Math.max(scatter, variance ** 0.5)
-    : Infinity;
+  const scatter =
+    1.5 * median(sightings.map(({ residual, spread }) => Math.abs(residual) / spread));
+  const slack = guess.pathOffsetM ? 1 : FIT.firstPassSlack;
+  const limit = slack * FIT.outlierSigmas * Math.max(scatter, variance ** 0.5);
   const spanS = epochsS[1] - epochsS[0];
   const merged = new Map<number, Observation<NoiseKind>>();
-  for (const { timeS, value, residual, weigh } of sightings) {
+  for (const { timeS, value, residual, spread, weigh } of sightings) {
     const k = Math.max(0, Math.round((timeS - epochsS[0]) / spanS));
     if (k >= epochsS.length) continue;
-    const own = variance * Math.max(1, (residual / limit) ** 6);
+    const own = variance * spread ** 2 * Math.max(1, (residual / spread / limit) ** 6);
     const weights = weigh(clamp(timeS - epochsS[k], -spanS, spanS));
     const held = merged.get(k);
     if (!held) {
@@ -195,15 +213,15 @@ function addToEpochs(
   merged.forEach((observation, k) => epochs[k].observations.push(observation));
 }
 
-/** The speed as a receiver's filter would give it, with the filter's own delay taken off. */
-function lowPassed(speed: Series, smoothingS: number, direction: 1 | -1): Series {
-  if (smoothingS === 0) return speed;
-  const { timesS } = speed;
-  const values = [...speed.values];
+/** The speed as a receiver's filter would give it. A stop's lag is negative, and so runs back. */
+function lowPassed({ timesS, values: speeds }: Series, lagS: number): Series {
+  const values = [...speeds];
+  const direction = lagS < 0 ? -1 : 1;
   for (let i = direction > 0 ? 1 : values.length - 2; i >= 0 && i < values.length; i += direction) {
-    const spanS = Math.abs(timesS[i] - timesS[i - direction]);
-    const input = (speed.values[i] + speed.values[i - direction]) / 2;
-    values[i] = input + (values[i - direction] - input) * Math.exp(-spanS / smoothingS);
+    const spans = (timesS[i] - timesS[i - direction]) / (lagS || 1e-6);
+    const trailMps = (speeds[i] - speeds[i - direction]) / spans;
+    const settledMps = speeds[i - direction] - trailMps;
+    values[i] = speeds[i] - trailMps + (values[i - direction] - settledMps) * Math.exp(-spans);
   }
-  return { timesS: timesS.map((timeS) => timeS - direction * smoothingS), values };
+  return { timesS, values };
 }

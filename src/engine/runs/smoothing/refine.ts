@@ -17,9 +17,7 @@ export interface Pass {
 const NOISE_KINDS = Object.keys(NOISE) as NoiseKind[];
 
 export function expectedVariance(window: RunWindow, kind: NoiseKind): number {
-  // Fast receivers repeat a speed simply because it has not changed.
-  const isSlow = window.waypoints.filter(({ timeS }) => Math.abs(timeS) < 1.5).length < 6;
-  const isRepeating = kind === 'speed' && isSlow && window.repeatShare > FIT.repeatingShare;
+  const isRepeating = kind === 'speed' && window.repeatsSpeeds;
   return (isRepeating ? FIT.repeatingSpeedSigmaMps : NOISE[kind].sigma) ** 2;
 }
 
@@ -31,7 +29,7 @@ export function firstGuess(window: RunWindow, carrier: Carrier, speedLagS: numbe
     pathOffsetM: null,
     speedLagS,
     positionLagS: 0,
-    smoothingS: 0,
+    smoothingShare: 0,
     variances: Object.fromEntries(variances) as Guess['variances'],
   };
 }
@@ -47,9 +45,11 @@ export function refine(problem: Problem, guess: Guess, priors: Priors): Pass {
   const offsets: Partial<Record<string, number>> = {
     speedLagS: guess.speedLagS,
     positionLagS: guess.positionLagS,
+    smoothingShare: guess.smoothingShare,
   };
+  const known: Priors = { ...priors, speedErrorMps: [0, guess.variances.speedDrift] };
   const start = Object.keys(STATE).map((name) => {
-    const [mean, variance] = priors[name as keyof typeof STATE] ?? [0, 0];
+    const [mean, variance] = known[name as keyof typeof STATE] ?? [0, 0];
     return [mean - (offsets[name] ?? 0), variance] as const;
   });
   const smoothed = smooth(start, buildEpochs(problem, guess));
@@ -83,7 +83,11 @@ export function refine(problem: Problem, guess: Guess, priors: Priors): Pass {
       pathOffsetM: trace(STATE.pathOffsetM),
       speedLagS: lag('speedLagS'),
       positionLagS: lag('positionLagS'),
-      smoothingS: guess.smoothingS,
+      smoothingShare: clamp(
+        guess.smoothingShare + smoothed.states[0][STATE.smoothingShare],
+        -0.2,
+        1.2,
+      ),
       variances,
     },
   };

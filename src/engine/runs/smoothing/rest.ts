@@ -6,6 +6,7 @@ import {
   minus,
   plus,
   plusScaled,
+  scaled,
   unit,
   ZERO,
   type Vector,
@@ -13,7 +14,7 @@ import {
 import { STILL_SPEED_MPS } from '../../fusion/tuning';
 import { searchLag } from './lagSearch';
 import { LAG, REST } from './tuning';
-import type { Jolt, RunWindow } from './window';
+import { periodOf, type Jolt, type RunWindow } from './window';
 
 /** The standstill that a run leaves from, which says where "down" is. */
 export interface Rest {
@@ -38,7 +39,8 @@ export function findRest(window: RunWindow): Rest | null {
   const jolts = between(window.jolts, -REST.searchS, REST.compareS + LAG.longestS);
   const trials = steadyStretches(jolts).flatMap((stretch) => tryRest(window, jolts, stretch) ?? []);
   const bestMps = Math.min(...trials.map((trial) => trial.misfitMps));
-  const fitting = trials.filter((trial) => trial.misfitMps < 1.5 * bestMps + 0.5);
+  const limitMps = Math.min(1.5 * bestMps + 0.5, REST.worstMisfitMps);
+  const fitting = trials.filter((trial) => trial.misfitMps < limitMps);
   let chosen = fitting.at(0);
   for (const trial of fitting.slice(1)) {
     if (chosen && !isRolling(window, trial, chosen.speed)) chosen = trial;
@@ -97,13 +99,11 @@ function steadyStretches(jolts: Jolt[]): number[][] {
   const sums = [ZERO];
   jolts.forEach((jolt, i) => sums.push(plus(sums[i], jolt.forceMps2)));
   const meanOf = (from: number, to: number): Vector =>
-    plusScaled(ZERO, minus(sums[to], sums[from]), 1 / (to - from));
+    scaled(minus(sums[to], sums[from]), 1 / (to - from));
   const changes = jolts
     .slice(1)
     .map((jolt, i) => length(minus(jolt.forceMps2, jolts[i].forceMps2)));
-  const periodS = median(
-    jolts.slice(-40, -1).map((_, i) => jolts.at(-1 - i)!.timeS - jolts.at(-2 - i)!.timeS),
-  );
+  const periodS = periodOf(jolts);
   const block = Math.max(1, Math.round(REST.blockS / periodS));
 
   const stretches: number[][] = [];

@@ -3,8 +3,10 @@ export const WINDOW = {
   stillReportMps: 1,
   /** A reported speed over this is surely movement. */
   movingReportMps: 3,
-  /** A speed this far from both of its neighbours, on the same side, is wild. */
-  wildSpeedMps: 6,
+  /** A speed outside its neighbours and this far from their middle is wild. */
+  wildSpeedMps: 7,
+  /** A speed that repeats while those around it differ by this much is stale. */
+  staleChangeMps: 3,
   /** A position that adds this much to the path between its neighbours is wild. */
   wildDetourM: 10,
   /** Long enough that position noise does not lengthen the path. */
@@ -27,12 +29,15 @@ export const LAG = {
    * positions as they do speeds. The fit weighs the three by the evidence.
    */
   position: [
-    { share: 0.5, sigmaS: 0.008 },
-    { share: 0.25, sigmaS: 0.08 },
-    { share: 0.25, sigmaS: 0.8 },
+    { share: 0.5, mean: 0, sigma: 0.008 },
+    { share: 0.25, mean: 0, sigma: 0.08 },
+    { share: 0.25, mean: 0, sigma: 0.8 },
   ],
-  /** Time constants to try for a receiver that smooths its speed rather than delaying it. */
-  smoothingS: [0, 0.35, 0.7],
+  /** Likewise, a receiver may simply delay its speed, or smooth it too. */
+  smoothing: [
+    { share: 0.6, mean: 0, sigma: 0.01 },
+    { share: 0.4, mean: 0.6, sigma: 0.4 },
+  ],
 };
 
 export const REST = {
@@ -46,6 +51,7 @@ export const REST = {
   marginS: 0.1,
   /** How far each candidate's speed is followed and held against GPS. */
   compareS: 3.5,
+  worstMisfitMps: 2.5,
   /** The onset is sought before the speed passes this. */
   underWayMps: 0.4,
 };
@@ -73,7 +79,6 @@ export const PRIOR = {
   pitchShare: 0.035,
   pitchShareSigma: 0.035,
   unknownAccelMps2: 3,
-  pathScale: 0.0005,
 };
 
 /**
@@ -81,7 +86,8 @@ export const PRIOR = {
  * its own residuals.
  */
 export const NOISE = {
-  speed: { sigma: 0.1, worth: 2 }, // m/s a fix
+  speed: { sigma: 0.08, worth: 2 }, // m/s a fix
+  speedDrift: { sigma: 0.04, worth: 4 }, // m/s
   position: { sigma: 0.4, worth: 3 }, // m a fix
   positionDrift: { sigma: 0.2, worth: 4 }, // m/√s
   accelerometer: { sigma: 1, worth: 12 }, // × what the readings' own scatter says
@@ -94,15 +100,22 @@ export const NOISE = {
 
 export const FIT = {
   /** A phone that repeats its speeds also scatters them. */
-  repeatingSpeedSigmaMps: 0.55,
-  repeatingShare: 0.1,
+  repeatingSpeedSigmaMps: 0.5,
+  /** Its lag varies too, so its scatter grows with the acceleration, on this scale. */
+  repeatingDoublesMps2: 3,
+  /** How long the lasting part of a GPS speed's error lasts. */
+  speedErrorS: 2,
+
   epochs: 120,
   shortestEpochS: 0.1,
   pitchEveryS: 0.5,
   /** Passes before and after the lags' hypotheses are weighed. */
   openPasses: 4,
-  closingPasses: 2,
+  closingPasses: 1,
+  gpsOnlyPasses: 6,
   outlierSigmas: 3.5,
+  /** Before the first pass the guess itself is rough, so an outlier must lie further out. */
+  firstPassSlack: 2,
   /** Tilt and forward axis are only so right, so turning leaks into the speed. */
   turnLeakRad: 0.02,
   /** Motion readings that need more noise than this to agree with GPS are not believed. */

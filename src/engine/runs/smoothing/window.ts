@@ -35,8 +35,8 @@ export interface RunWindow {
   plane: LocalPlane;
   waypoints: Waypoint[];
   jolts: Jolt[];
-  /** The share of moving fixes that repeat the last speed. */
-  repeatShare: number;
+  /** The receiver repeats old speeds, as only a rough one does. */
+  repeatsSpeeds: boolean;
 }
 
 export interface WindowRequest {
@@ -78,7 +78,13 @@ export function cutWindow(readings: CleanReading[], request: WindowRequest): Run
     speedMps: isRepeat(i) || isWild(fixes, i) ? null : speedMps,
     roughSpeedMps: roughMps[i],
   }));
-  const moving = fixes.flatMap((fix, i) => ((fix.speedMps ?? 0) > 1 ? [Number(isRepeat(i))] : []));
+  // At a steady pace any receiver may say the same twice, so only repeats amid a change count.
+  const repeatsSpeeds = fixes.some(
+    (_, i) =>
+      isRepeat(i) &&
+      roughMps[i] > WINDOW.movingReportMps &&
+      Math.abs(roughMps[i + 1] - roughMps[i - 2]) > WINDOW.staleChangeMps,
+  );
   const inOrder = <Item extends { timeS: number }>(items: Item[]): Item[] =>
     items.filter((item) => item.timeS <= lastS).sort((a, b) => a.timeS - b.timeS);
   const jolts = readings
@@ -94,7 +100,7 @@ export function cutWindow(readings: CleanReading[], request: WindowRequest): Run
     plane,
     waypoints: inOrder(waypoints),
     jolts: thinned(inOrder(jolts)),
-    repeatShare: moving.length > 0 ? mean(moving) : 0,
+    repeatsSpeeds,
   };
 }
 
@@ -110,7 +116,8 @@ const withoutStaleFixes = (fixes: Fix[]): Fix[] =>
 function isWild(fixes: Fix[], i: number): boolean {
   const [before, here, after] = [i - 1, i, i + 1].map((j) => fixes[j]?.speedMps ?? null);
   if (before === null || here === null || after === null) return false;
-  return Math.abs(here - median([before, here, after])) > WINDOW.wildSpeedMps;
+  const isBetween = median([before, here, after]) === here;
+  return !isBetween && Math.abs(here - (before + after) / 2) > WINDOW.wildSpeedMps;
 }
 
 function roughSpeeds(fixes: Fix[]): number[] {
@@ -126,9 +133,12 @@ function roughSpeeds(fixes: Fix[]): number[] {
   return speeds.map((speed, i) => median([speeds[i - 1] ?? speed, speed, speeds[i + 1] ?? speed]));
 }
 
+/** The usual time between readings. */
+export const periodOf = (readings: readonly { timeS: number }[]): number =>
+  median(readings.slice(1).map((reading, i) => reading.timeS - readings[i].timeS));
+
 function thinned(jolts: Jolt[]): Jolt[] {
-  const periodS = median(jolts.slice(1).map((jolt, i) => jolt.timeS - jolts[i].timeS));
-  if (!(periodS < 0.8 * WINDOW.shortestMotionPeriodS)) return jolts;
+  if (!(periodOf(jolts) < 0.8 * WINDOW.shortestMotionPeriodS)) return jolts;
   const binOf = (jolt: Jolt): number =>
     Math.floor(jolt.timeS / WINDOW.shortestMotionPeriodS + 0.01);
   const bins: Jolt[][] = [];
