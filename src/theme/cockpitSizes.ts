@@ -9,7 +9,7 @@ export const GAUGE = {
   hairline: 1,
   stroke: 2,
   bar: { min: 10, max: 56, radius: 4, segment: 14, segmentGap: 3, mark: 3, insetBelow: 200 },
-  dial: { bandOfRadius: 0.12, numbersFromRadius: 70, segments: 32 },
+  dial: { bandOfRadius: 0.12, numbersFromRadius: 96, segments: 32 },
   tape: { spacingOfLabel: 3.6, windowOfHeight: 0.42 },
   meter: {
     dot: { min: 14, max: 36, ofRadius: 0.16 },
@@ -45,6 +45,8 @@ export const LEAST_GAUGE_SIZES = {
 
 export interface PanelMetrics {
   padding: number;
+  /** The least room above the header, where there is no status bar. */
+  top: number;
   gap: number;
   headline: number;
   detail: number;
@@ -54,8 +56,8 @@ export interface PanelMetrics {
 export const COCKPIT = {
   /** A window with less height than this gets the smaller headline and tighter padding. */
   compactBelowHeight: 700,
-  regular: { padding: 20, gap: 12, headline: 34, detail: 14, strip: 36 },
-  compact: { padding: 12, gap: 6, headline: 22, detail: 12, strip: 32 },
+  regular: { padding: 20, top: 16, gap: 12, headline: 34, detail: 14, strip: 36 },
+  compact: { padding: 12, top: 8, gap: 6, headline: 22, detail: 12, strip: 32 },
   twoLineHeaderFromWidth: 440,
   /** The panel's own text grows with the system's up to this, and the gauges keep the rest. */
   maxFontScale: 1.5,

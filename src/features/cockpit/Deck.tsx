@@ -18,7 +18,7 @@ const NO_DRIVE_FOUND = 'This recording holds no drive to time. It may be for ano
 
 /** The cockpit's controls. While something runs, they give way to the one that ends it. */
 export function Deck({ arrangement }: { arrangement: Arrangement }): ReactElement {
-  const { activity, landscape, slim, deckWidth } = arrangement;
+  const { activity, landscape, compact, slim, deckWidth } = arrangement;
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const [sheet, setSheet] = useState<SheetName | null>(null);
@@ -47,7 +47,12 @@ export function Deck({ arrangement }: { arrangement: Arrangement }): ReactElemen
     paddingRight: insets.right + spacing.sm,
   };
   return (
-    <View style={[styles.deck, landscape ? [styles.beside, beside] : styles.below]}>
+    <View
+      style={[
+        styles.deck,
+        landscape ? [styles.beside, beside] : [styles.below, !compact && styles.roomy],
+      ]}
+    >
       {!slim && <ModeChips perRow={landscape ? 3 : 6} frozen={activity !== null} />}
       <View style={[styles.tools, landscape && styles.wrapped]}>
         {activity === null && <SetupTools onOpen={setSheet} />}
@@ -83,6 +88,7 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingBottom: spacing.sm,
   },
+  roomy: { paddingHorizontal: spacing.gutter },
   beside: { justifyContent: 'center', paddingLeft: spacing.sm },
   tools: { flexDirection: 'row' },
   wrapped: { flexWrap: 'wrap', rowGap: spacing.xs },

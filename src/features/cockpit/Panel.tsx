@@ -43,7 +43,7 @@ export function Panel({ design, scheme, arrangement }: Props): ReactElement {
 
   const metrics = compact ? COCKPIT.compact : COCKPIT.regular;
   const padding = {
-    paddingTop: insets.top + metrics.gap,
+    paddingTop: Math.max(insets.top + metrics.gap, metrics.top),
     paddingBottom: metrics.padding,
     paddingLeft: Math.max(insets.left, metrics.padding),
     paddingRight: metrics.padding,

@@ -44,7 +44,7 @@ export function Dial({ box, source, look }: Props): ReactElement {
         <>
           <Band {...part} look={look} />
           <PeakMarks {...part} />
-          {look === 'lean' && <Pointer {...part} from={0.76} to={1} />}
+          {look === 'lean' && <Pointer {...part} from={0.8} to={1} />}
         </>
       )}
       <Readout box={dial.readout} read={channel.figure} look="plain" name={source} />
@@ -60,7 +60,9 @@ function NumberedFace({ size, dial, channel }: PartProps): ReactElement {
     range(count + 1).map((tick) => angleAt(tick / count, sweepDeg));
   const edge = radius * 0.94;
   const labelSize = captionSize(2.2 * radius, Math.min(fontScale, 1.2));
-  const every = radius >= GAUGE.dial.numbersFromRadius ? 1 : 2;
+  // A small face numbers every other tick, and leaves its two ends to the readout.
+  const isNumbered = (tick: number): boolean =>
+    radius >= GAUGE.dial.numbersFromRadius || (tick % 2 === 0 && tick % steps !== 0);
   return (
     <>
       <Layer size={size}>
@@ -79,7 +81,7 @@ function NumberedFace({ size, dial, channel }: PartProps): ReactElement {
       </Layer>
       {channel.ticks.map(
         (tick, index) =>
-          index % every === 0 && (
+          isNumbered(index) && (
             <ScaleLabel
               key={tick}
               text={String(Number(Math.abs(tick).toFixed(1)))}

@@ -162,7 +162,7 @@ export function createChannel(name: ChannelName, setup: DriveSetup, gScale: GSca
         max: MAX_LEAN_DEG,
         step: LEAN_STEP_DEG,
         unit: '',
-        widest: '88°',
+        widest: '888°',
         read: ({ leanDeg }) => leanDeg,
         peaks: ({ peaks }) => [-peaks.leanLeftDeg, peaks.leanRightDeg],
         label: leanLabel,

@@ -15,12 +15,15 @@ const G_SCALES: readonly GScale[] = [
 ];
 
 /** What each kind of vehicle pulls on ordinary tyres, so that few drives change the scale. */
-const USUAL_GRIP_G: Record<VehicleType, number> = { car: 1.1, motorcycle: 1.1, kart: 1.8 };
+const USUAL_GRIP_G: Record<VehicleType, number> = { car: 1, motorcycle: 1, kart: 1.7 };
+
+/** The rest of the radius keeps the dot off the peaks written on the rim. */
+const USED_SHARE = 0.88;
 
 /** The smallest scale that holds the vehicle's usual grip and the drive's peaks. */
 export function gScaleFor(vehicleType: VehicleType | null, peaks: Peaks): GScale {
   const { launchG, brakeG, leftG, rightG, gripG } = peaks;
   const usualG = USUAL_GRIP_G[vehicleType ?? 'car'];
   const mostG = Math.max(usualG, launchG, brakeG, leftG, rightG, ...gripG);
-  return G_SCALES.find(({ maxG }) => maxG >= mostG) ?? G_SCALES[G_SCALES.length - 1];
+  return G_SCALES.find(({ maxG }) => maxG * USED_SHARE >= mostG) ?? G_SCALES[G_SCALES.length - 1];
 }
