@@ -1,5 +1,6 @@
-import { clamp } from '../math/scalar';
+import { clamp, lerp } from '../math/scalar';
 import { aheadOf, alignment, distanceBetween, type Position } from './geometry';
+import type { TimedPosition } from './path/Odometry';
 import { poseOf, type Knot, type Path } from './path/Path';
 import { GAP, LAPS } from './tuning';
 
@@ -16,6 +17,19 @@ const MAX_NEWTON_STEP_S = 1;
 /** How far the vehicle is moved on to see how the gap is changing. */
 const PROBE_S = 0.2;
 
+const probe = ({ timeS, eastM, northM, eastMps, northMps }: Knot): TimedPosition => ({
+  timeS: timeS + PROBE_S,
+  eastM: eastM + PROBE_S * eastMps,
+  northM: northM + PROBE_S * northMps,
+});
+
+/** The time lost over `spanS` to a trend that fades. */
+const carriedOnS = (trend: number, spanS: number): number =>
+  trend * GAP.trendS * (1 - Math.exp(-spanS / GAP.trendS));
+
+const blend = (a: number, aVariance: number, b: number, bVariance: number): number =>
+  lerp(a, b, aVariance / (aVariance + bVariance));
+
 /**
  * The gap to the best lap: how much later in its lap the vehicle is than the best lap was at the
  * same place. The place is followed along the best lap, so it can't leap to a leg nearby.
@@ -25,6 +39,7 @@ export class GapTracker {
   private gapS = 0;
   /** Seconds lost per second. */
   private trend = 0;
+  private paceVariance = 0;
   private wasSurprised = false;
 
   constructor(private readonly path: Path) {}
@@ -33,7 +48,7 @@ export class GapTracker {
   at(timeS: number): number | null {
     const sinceS = Math.max(0, timeS - this.measuredS);
     if (sinceS > GAP.staleS) return null;
-    return this.gapS + this.trend * GAP.trendS * (1 - Math.exp(-sinceS / GAP.trendS));
+    return this.gapS + carriedOnS(this.trend, sinceS);
   }
 
   /** Starts level with the best lap. */
@@ -44,7 +59,7 @@ export class GapTracker {
   /** Measures the gap at the path's newest knot. */
   update(startS: number, best: LapSpan): void {
     const { knots } = this.path;
-    const [before, knot] = knots.slice(-2);
+    const [earlier, before, knot] = knots.slice(-3);
     if (!knot.isSound) return;
     const shiftS = startS - best.startS;
     const expectedS = this.at(knot.timeS);
@@ -54,21 +69,38 @@ export class GapTracker {
     if (passedS === null) return;
     const gapS = knot.timeS - shiftS - passedS;
     const isSurprise = expectedS !== null && Math.abs(gapS - expectedS) > GAP.maxSurpriseS;
-    const isDoubted = isSurprise && !this.wasSurprised;
+    const isDoubted = isSurprise && !this.wasSurprised && knot.velocityErrorMps > GAP.uncheckedMps;
     this.wasSurprised = isSurprise;
     if (isDoubted) return;
 
-    const isVelocityKnown = knot.velocityErrorMps < GAP.knownVelocityMps;
-    const stepS = isVelocityKnown ? PROBE_S : before.timeS - knot.timeS;
-    const other = isVelocityKnown ? this.probe(knot) : before;
-    const otherPassedS = this.passedAt(other, passedS + stepS);
-    this.trend = otherPassedS === null ? 0 : clamp(1 - (otherPassedS - passedS) / stepS, -1, 1);
-    this.gapS = gapS;
+    /** How much more the gap is at another point than at the knot. */
+    const gapChangeS = (point: TimedPosition): number => {
+      const aheadS = point.timeS - knot.timeS;
+      return aheadS - ((this.passedAt(point, passedS + aheadS) ?? passedS + aheadS) - passedS);
+    };
+    const stepS = knot.timeS - before.timeS;
+    const seenLossS = -gapChangeS(before);
+    const earlierTrend = (-seenLossS - gapChangeS(earlier)) / (before.timeS - earlier.timeS);
+    const foreseenLossS = carriedOnS(earlierTrend, stepS);
+    // A noisy newest fix is weighed against how the gap was going, unless the change is plainly real.
+    const speedMps = Math.max(LAPS.stopMps, Math.hypot(knot.eastMps, knot.northMps));
+    const noiseVariance = (knot.stepErrorM / speedMps) ** 2;
+    const missVariance = (seenLossS - foreseenLossS) ** 2;
+    const excess = Math.min(missVariance - noiseVariance, GAP.maxSurpriseS ** 2) / stepS ** 2;
+    this.paceVariance = lerp(this.paceVariance, excess, Math.min(1, stepS / GAP.paceMemoryS));
+    const paceVariance = Math.max(
+      GAP.paceChange ** 2,
+      this.paceVariance,
+      excess / GAP.realSigmas ** 2,
+    );
+    const lossS = blend(foreseenLossS, paceVariance * stepS ** 2, seenLossS, noiseVariance);
+    const stepTrend = (GAP.stepTrendShare * lossS) / stepS;
+    const probeTrend = gapChangeS(probe(knot)) / PROBE_S;
+    const probeVariance = ((GAP.velocityDoubt * knot.velocityErrorMps) / speedMps) ** 2;
+    const trend = blend(stepTrend, paceVariance, probeTrend, probeVariance);
+    this.trend = clamp(trend, -1, 1);
+    this.gapS = gapS - seenLossS + lossS;
     this.measuredS = knot.timeS;
-  }
-
-  private probe({ eastM, northM, eastMps, northMps }: Knot): Position {
-    return { eastM: eastM + PROBE_S * eastMps, northM: northM + PROBE_S * northMps };
   }
 
   /** When, close to `nearS`, the path was level with `position`. */

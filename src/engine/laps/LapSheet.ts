@@ -61,7 +61,7 @@ export class LapSheet {
   }
 
   private indexOf(position: number): number {
-    return position + (this.candidate.known ? 1 : 2);
+    return this.counted[position].number + (this.candidate.known ? 1 : 2);
   }
 
   private list(): boolean {
@@ -91,7 +91,9 @@ export class LapSheet {
   private timed(position: number): Lap {
     const { crossings, flaw: routeFlaw } = this.counted[position];
     const [startS, endS] = [this.startOf(position), this.startOf(position + 1)];
-    const flaw = routeFlaw === 'pit_stop' ? routeFlaw : (this.gpsFlaw(startS, endS) ?? routeFlaw);
+    // Bad GPS can fake a route but not a stop. A long way round is most often the pit lane.
+    const gpsFlaw = routeFlaw === 'pit_stop' ? null : this.gpsFlaw(startS, endS);
+    const flaw = gpsFlaw ?? (routeFlaw === 'detour' ? 'pit_stop' : routeFlaw);
     return {
       index: this.indexOf(position),
       startS: toMs(startS) / 1000,

@@ -7,9 +7,9 @@ export const FIXES = {
   /** What a phone states under an open sky. Position noise grows in step beyond it. */
   usualAccuracyM: 5,
   /** More than any tyre gives, so a fix that implies it is wild. */
-  maxAccelMps2: 30,
+  maxAccelMps2: 25,
   /** Slack on that test, for noise and for time stamps that jitter. */
-  wildMarginM: 8,
+  wildMarginM: 10,
   /** Fixes that disagree with the path for this long are right, and the path starts again. */
   maxRefusalS: 3.5,
   /** A receiver's heading means nothing below this, and a repeated value is a real one. */
@@ -28,6 +28,8 @@ export const ODOMETRY = {
   bendShare: 0.08,
   /** Motion readings are used only while they leave at most this share of GPS's bends. */
   motionTrustShare: 0.6,
+  /** The bends that motion readings leave are noise in the reports, of this many times their size. */
+  noisePerBend: 0.8,
   /** That share is averaged over about this long: a few corners. */
   motionTrustS: 8,
   /** Motion readings older than this have stopped. */
@@ -40,7 +42,9 @@ export const ODOMETRY = {
   course: { noise: 0.004, unseenRate: 0.4, unseenRateWithMotion: 0.04 },
   /** The noise of a speed or course that is worked out from two positions a second apart. */
   chordSpeedNoiseMps: 1.5,
-  chordCourseNoiseRad: 0.1,
+  chordCourseNoiseRad: 0.05,
+  /** Positions that move this fast show a reported speed of zero to be no reading. */
+  underWayMps: 4,
   /** Positions nearer in time than this give a speed that is mostly noise. */
   chordS: 0.8,
 } as const;
@@ -57,9 +61,12 @@ export const RECEIVER = {
   minChordM: 5,
   /** Seconds of driving after which the lag is good to about 0.05 s. */
   settledCount: 12,
-  /** Seconds of driving that the noise is judged on, and how often. */
-  noiseWindow: 120,
-  noiseEvery: 6,
+  /** Seconds of driving that the noise is judged on. */
+  noiseWindow: 150,
+  /** A mismatch counts for no more than this many times the scatter. */
+  outlierSigmas: 3,
+  /** Scatter along the road this many times that across it comes from the time stamps. */
+  jitterRatio: 2.5,
   /** A phone's scatter, assumed until measured. */
   phoneScatterM: 0.35,
   /** The least scatter assumed, which keeps the filter well conditioned. */
@@ -68,7 +75,9 @@ export const RECEIVER = {
   loggerScatterM: 0.14,
   phoneLikeScatterM: 0.22,
   /** Only phones trail by this much, even those that smooth their scatter away. */
-  phoneLikeLagS: 0.7,
+  phoneLikeLagS: 0.5,
+  /** The scatter's variance is itself unsure by about this share. */
+  scatterDoubt: 0.5,
   /** Mismatch per second that drift and corners explain. The rest is the odometry's own noise. */
   explainedMismatchM: 0.5,
 } as const;
@@ -81,10 +90,10 @@ export const PATH = {
   blindGapS: 4.5,
   /** A phone's drift on each axis, and how long it takes to change. */
   driftM: 1.5,
-  driftS: 120,
+  driftS: 100,
   /** How far a driver's line strays from the outline, and over what distance it changes. */
-  strayM: 1,
-  strayLengthM: 120,
+  strayM: 0.9,
+  strayLengthM: 80,
   /** The outline's own roughness. */
   outlineNoiseM: 0.4,
   /** Farther from the outline is another line altogether, such as a pass or the pit lane. */
@@ -95,7 +104,7 @@ export const PATH = {
   wildSigmas: 5,
   wildM: 4,
   /** Later fixes say next to nothing about the drift this long before. */
-  smoothingS: 40,
+  smoothingS: 50,
 } as const;
 
 /** Finding the course. The first four are the product's rule for the line. */
@@ -142,12 +151,12 @@ export const LAPS = {
   shortCutM: 25,
   /** More than running wide or a spin adds. */
   detourM: 80,
-  /** A pass this far from a line's middle still counts, which takes in most pit lanes. */
+  /** A pass this far from a line's middle still counts, unless it is part of a pit stop. */
   lineReachM: 26,
   /** A line counts only this near its place in the lap, so that a leg beside it can't trip it. */
   lineWindowM: 45,
-  /** A pass this far off a new line's middle shows that the line was found in the pit lane. */
-  offCentreM: 6,
+  /** Farther than this from the outline is beside the track, as a pit lane is. */
+  besideM: 7,
   /** A first crossing sooner after a standstill is a pit exit and not a flying lap. */
   runUpM: 120,
   /** Slower than this is a stop. */
@@ -163,11 +172,20 @@ export const LAPS = {
 /** The live gap. */
 export const GAP = {
   /** How long a gain or loss of pace lasts, for carrying the gap on between fixes. */
-  trendS: 1.5,
-  /** A velocity known this well gives the trend directly. Otherwise the last two fixes do. */
-  knownVelocityMps: 0.6,
+  trendS: 1.2,
+  /** The least unforeseen change of the gap per second. A driver's own is learned over the next. */
+  paceChange: 0.015,
+  paceMemoryS: 20,
+  /** A change this many standard deviations out is a real event, such as a slide. */
+  realSigmas: 3,
+  /** The share of the last second's gain or loss that carries on. */
+  stepTrendShare: 0.5,
+  /** One velocity shows the trend only this many times worse than its own error. */
+  velocityDoubt: 2,
+  /** With a velocity less sure than this, odometry can't vouch for the newest fix. */
+  uncheckedMps: 1,
   /** No driver gains or loses this much more than foreseen in one fix, so it waits for the next. */
-  maxSurpriseS: 0.5,
+  maxSurpriseS: 0.25,
   /** With no fix for this long the gap is withdrawn. */
   staleS: 10,
   /** The overlay starts the next lap ahead of the fixes, and takes it back after this long. */

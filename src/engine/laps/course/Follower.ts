@@ -1,3 +1,4 @@
+import { rightOf } from '../geometry';
 import { LAPS } from '../tuning';
 import type { Outline } from './Outline';
 import type { TrailPoint } from './Trail';
@@ -14,6 +15,8 @@ export class Follower {
   /** Grows by the outline's length each lap. */
   progressM = 0;
   isOnCourse = false;
+  /** The trail distance at which the vehicle was last on the track itself, and not beside it. */
+  onTrackAtM = -Infinity;
   /** The trail distance since which the vehicle has kept to the course. */
   followedSinceM = Infinity;
   /** Whether the latest point came back to the course further on than was driven. */
@@ -84,6 +87,8 @@ export class Follower {
     if (this.hasCut || this.followedSinceM === Infinity) {
       this.followedSinceM = this.rejoin?.sinceM ?? point.distanceM;
     }
+    if (Math.abs(rightOf(outline.points[index], point)) < LAPS.besideM)
+      this.onTrackAtM = point.distanceM;
     this.match = { index, lapProgressM, point };
     this.rejoin = null;
     this.awayM = 0;

@@ -1,10 +1,19 @@
 import { clamp, lerp } from '../../math/scalar';
-import { crossingShare, type Pose } from '../geometry';
+import { crossingShare, rightOf, type Pose } from '../geometry';
 import { COURSE, LAPS } from '../tuning';
-import type { LapFlaw } from '../types';
+
 import { Follower } from './Follower';
 import { redrawn, SECTOR_COUNT, type Layout } from './Layout';
 import type { Trail } from './Trail';
+
+const HALF_WIDTH_M = COURSE.lineWidthM / 2;
+
+/** From the least telling to the most. */
+const ROUTE_FLAWS = [null, 'detour', 'short_cut', 'pit_stop'] as const;
+export type RouteFlaw = (typeof ROUTE_FLAWS)[number];
+
+const worseOf = (a: RouteFlaw, b: RouteFlaw): RouteFlaw =>
+  ROUTE_FLAWS.indexOf(b) > ROUTE_FLAWS.indexOf(a) ? b : a;
 
 export interface Crossing {
   line: Pose;
@@ -15,10 +24,12 @@ export interface Crossing {
 
 /** A lap from its start. The next one's start is its end. */
 export interface CountedLap {
+  /** How many times round the course went before it. */
+  number: number;
   /** The start line and each sector line passed so far. */
   crossings: Crossing[];
   /** What was wrong with the route. Bad GPS is judged apart. */
-  flaw: LapFlaw | null;
+  flaw: RouteFlaw;
 }
 
 /**
@@ -32,14 +43,19 @@ export class LapCounter {
   /** Laps that kept to the course without a stop. */
   cleanLaps = 0;
   private nextLine = 0;
-  /** The follower's progress at the start of the lap that `nextLine` belongs to. */
-  private lapProgressM = 0;
-  private stoppedAtM = -Infinity;
-  /** The latest trail point that was on the course, and its progress. */
+  /** Whole laps of the outline before the lap that `nextLine` belongs to. */
+  private circuits = 0;
+  /** How many of those the follower's progress leaves out. */
+  private circuitsBeforeRestart = 0;
+  /** A drive begins by moving off. */
+  private stoppedAtM = 0;
+  /** The latest trail point that lines have been looked for up to, and its progress. */
   private seenIndex = 0;
   private seenProgressM = 0;
   /** What has gone wrong since that point. It spoils the laps on both sides of a line. */
-  private flawSinceSeen: LapFlaw | null = null;
+  private flawSinceSeen: RouteFlaw = null;
+  /** Whether the vehicle has stopped since it was last on the track. */
+  private isPitting = false;
 
   /** A draft layout is redrawn from the first clean lap, which has no pit lane or cold tyres in it. */
   constructor(
@@ -71,17 +87,20 @@ export class LapCounter {
     if (point.followsStop) this.stoppedAtM = point.distanceM;
     if (this.laps.length === 0) return this.awaitFlyingStart(trailIndex);
 
-    if (point.followsStop) this.flawSinceSeen = 'pit_stop';
-    else if (follower.hasCut) this.flawSinceSeen ??= 'short_cut';
-    if (!follower.isOnCourse) return;
-    if (follower.hasDetoured) this.flawSinceSeen ??= 'pit_stop';
-    this.mark(this.flawSinceSeen);
+    const isOnTrack = follower.onTrackAtM === point.distanceM;
+    this.isPitting ||= point.followsStop && !isOnTrack;
+    const leap = follower.hasCut ? 'short_cut' : follower.hasDetoured ? 'detour' : null;
+    this.flawSinceSeen = worseOf(this.flawSinceSeen, point.followsStop ? 'pit_stop' : leap);
+    if (!follower.isOnCourse || (!isOnTrack && this.isPassingBeside(trailIndex))) return;
+
     const { cleanLaps } = this;
+    this.mark(this.flawSinceSeen);
     while (this.passesNextLine(trailIndex)) this.mark(this.flawSinceSeen);
     if (this.isDraft && this.cleanLaps > cleanLaps) this.redraw(trailIndex);
     this.seenIndex = trailIndex;
     this.seenProgressM = follower.progressM;
     this.flawSinceSeen = null;
+    if (isOnTrack) this.isPitting = false;
   }
 
   private awaitFlyingStart(trailIndex: number): void {
@@ -89,42 +108,62 @@ export class LapCounter {
     const point = points[trailIndex];
     if (!this.follower.isOnCourse || point.distanceM - this.stoppedAtM < LAPS.runUpM) return;
     const line = this.layout.lines[0];
-    if (crossingShare(line, points[trailIndex - 1], point, COURSE.lineWidthM / 2) !== null) {
+    if (crossingShare(line, points[trailIndex - 1], point, HALF_WIDTH_M) !== null) {
       this.startAt(trailIndex);
     }
   }
 
-  private mark(flaw: LapFlaw | null): void {
+  private mark(flaw: RouteFlaw): void {
     const lap = this.laps[this.laps.length - 1];
-    if (flaw && lap.flaw !== 'pit_stop') lap.flaw = flaw;
+    lap.flaw = worseOf(lap.flaw, flaw);
+  }
+
+  /** How far the follower is past the place in the lap where the next line is due. */
+  private get pastDueM(): number {
+    const { outline, lineProgressM } = this.layout;
+    const lapStartM = (this.circuits - this.circuitsBeforeRestart) * outline.lengthM;
+    return this.follower.progressM - lapStartM - lineProgressM[this.nextLine];
+  }
+
+  /** A pass outside the start line's ends waits to be seen as either a pit stop or a wide line. */
+  private isPassingBeside(trailIndex: number): boolean {
+    const isDue = this.nextLine === 0 && this.pastDueM > -LAPS.lineWindowM;
+    return isDue && !this.crossingWithin(HALF_WIDTH_M, trailIndex);
+  }
+
+  private crossingWithin(reachM: number, trailIndex: number): Crossing | null {
+    const { points } = this.trail;
+    const line = this.layout.lines[this.nextLine];
+    for (let i = this.seenIndex + 1; i <= trailIndex; i++) {
+      const share = crossingShare(line, points[i - 1], points[i], reachM);
+      if (share !== null)
+        return { line, timeS: lerp(points[i - 1].timeS, points[i].timeS, share), trailIndex: i };
+    }
+    return null;
   }
 
   private passesNextLine(trailIndex: number): boolean {
-    const { follower, seenIndex, seenProgressM } = this;
+    const { follower, seenIndex, seenProgressM, pastDueM } = this;
+    if (pastDueM < -LAPS.lineWindowM) return false;
+    const isStartLine = this.nextLine === 0;
+    const crossing = this.crossingWithin(
+      isStartLine && this.isPitting ? HALF_WIDTH_M : LAPS.lineReachM,
+      trailIndex,
+    );
+    if (crossing) {
+      this.pass(crossing.timeS, crossing.trailIndex);
+      return true;
+    }
     const { points } = this.trail;
-    const dueM = this.lapProgressM + this.layout.lineProgressM[this.nextLine];
-    const pastM = follower.progressM - dueM;
-    if (pastM < -LAPS.lineWindowM) return false;
-    for (let i = seenIndex + 1; i <= trailIndex; i++) {
-      const share = crossingShare(
-        this.layout.lines[this.nextLine],
-        points[i - 1],
-        points[i],
-        LAPS.lineReachM,
-      );
-      if (share === null) continue;
-      this.pass(lerp(points[i - 1].timeS, points[i].timeS, share), i);
-      return true;
-    }
     const unseen = points.slice(seenIndex + 1, trailIndex);
-    if (pastM < (unseen.length > 0 ? 0 : LAPS.lineWindowM)) return false;
-    if (this.nextLine === 0 && !unseen.some((point) => point.isBlind)) {
-      // Nowhere near the line, so the lap runs on until the line is next crossed.
-      this.mark(this.flawSinceSeen ?? 'pit_stop');
-      this.lapProgressM += this.layout.outline.lengthM;
+    if (pastDueM < (unseen.length > 0 ? 0 : LAPS.lineWindowM)) return false;
+    if (isStartLine && !unseen.some((point) => point.isBlind)) {
+      // The line was bypassed, so the lap runs on until it is next crossed.
+      this.mark('detour');
+      this.circuits++;
       return true;
     }
-    const share = clamp((dueM - seenProgressM) / (follower.progressM - seenProgressM), 0, 1);
+    const share = clamp(1 - pastDueM / (follower.progressM - seenProgressM), 0, 1);
     this.pass(lerp(points[seenIndex].timeS, points[trailIndex].timeS, share), trailIndex);
     return true;
   }
@@ -142,19 +181,23 @@ export class LapCounter {
     else {
       if (lap?.flaw === null) this.cleanLaps++;
       const sinceStopM = this.trail.points[trailIndex].distanceM - this.stoppedAtM;
-      laps.push({ crossings: [crossing], flaw: sinceStopM < LAPS.rejoinM ? 'pit_stop' : null });
+      const flaw = sinceStopM < LAPS.rejoinM ? 'pit_stop' : null;
+      laps.push({ number: this.circuits, crossings: [crossing], flaw });
     }
     this.nextLine = (nextLine + 1) % SECTOR_COUNT;
-    if (this.nextLine === 0) this.lapProgressM += this.layout.outline.lengthM;
+    if (this.nextLine === 0) this.circuits++;
   }
 
   private redraw(trailIndex: number): void {
+    const { follower, trail } = this;
     const [start, end] = this.laps.slice(-2).map((lap) => lap.crossings[0].trailIndex);
-    const points = this.trail.revised(start, end);
-    if (end !== trailIndex || points.some(({ isBlind }) => isBlind)) return;
+    const points = trail.revised(start, end);
+    const leftFromPits = Math.abs(rightOf(points[points.length - 1], points[0])) > LAPS.besideM;
+    if (leftFromPits || points.some(({ isBlind }) => isBlind)) return;
     this.isDraft = false;
     this.layout = redrawn(this.layout, points);
-    this.follower.restart(this.layout.outline, this.trail.points[end]);
-    this.lapProgressM = 0;
+    this.circuitsBeforeRestart = this.laps[this.laps.length - 1].number;
+    follower.restart(this.layout.outline, trail.points[end]);
+    for (let i = end + 1; i <= trailIndex; i++) follower.advance(trail.points[i]);
   }
 }

@@ -39,7 +39,7 @@ export function redrawn({ lines }: Layout, points: readonly Pose[]): Layout {
   const centred = lines.map((line) => {
     const index = outline.nearest(line);
     const offsetM = index === null ? 0 : rightOf(line, points[index]);
-    return Math.abs(offsetM) > LAPS.offCentreM ? movedRight(line, offsetM) : line;
+    return Math.abs(offsetM) > LAPS.besideM ? movedRight(line, offsetM) : line;
   });
   return layoutOf(outline, centred);
 }

@@ -1,4 +1,4 @@
-import { aheadOf, poseAlong, rightOf, type Pose, type Position } from '../geometry';
+import { poseAlong, type Pose, type Position } from '../geometry';
 import { PATH } from '../tuning';
 import type { Travel } from './Odometry';
 
@@ -7,8 +7,22 @@ export const [EAST, NORTH, DRIFT_EAST, DRIFT_NORTH, STRAY] = [0, 1, 2, 3, 4];
 export const STATE_SIZE = 5;
 
 const UNKNOWN_M = 1000;
-const EAST_FIX = [1, 0, 1, 0, 0];
-const NORTH_FIX = [0, 1, 0, 1, 0];
+
+/** A fix's position along one direction. */
+export interface Observation {
+  towardEast: number;
+  towardNorth: number;
+  valueM: number;
+  noiseM: number;
+}
+
+const rowOf = ({ towardEast, towardNorth }: Observation): number[] => [
+  towardEast,
+  towardNorth,
+  towardEast,
+  towardNorth,
+  0,
+];
 
 /** One scalar measurement, as the smoother needs it. */
 interface Update {
@@ -82,27 +96,18 @@ export class DriftEstimate {
     return new DriftEstimate(state, covariance, decay);
   }
 
-  /** Whether `fix` is too far from the estimate, along or across `heading`, to be believed. */
-  isWild(fix: Position, noiseM: number, heading: Pose): boolean {
-    const { state } = this;
-    const { towardEast: east, towardNorth: north } = heading;
-    const expected = {
-      ...heading,
-      eastM: dot(state, 0, EAST_FIX),
-      northM: dot(state, 0, NORTH_FIX),
-    };
-    const exceeds = (missM: number, row: number[]): boolean =>
-      Math.abs(missM) > PATH.wildM &&
-      missM ** 2 > PATH.wildSigmas ** 2 * (dot(this.spreadAlong(row), 0, row) + noiseM ** 2);
+  isWild(observation: Observation): boolean {
+    const row = rowOf(observation);
+    const missM = Math.abs(observation.valueM - dot(this.state, 0, row));
+    if (missM < PATH.wildM) return false;
     return (
-      exceeds(aheadOf(expected, fix), [east, north, east, north, 0]) ||
-      exceeds(rightOf(expected, fix), [north, -east, north, -east, 0])
+      missM ** 2 >
+      PATH.wildSigmas ** 2 * (dot(this.spreadAlong(row), 0, row) + observation.noiseM ** 2)
     );
   }
 
-  observeFix(fix: Position, noiseM: number): void {
-    this.observe(EAST_FIX, fix.eastM, noiseM, Infinity);
-    this.observe(NORTH_FIX, fix.northM, noiseM, Infinity);
+  observeFix(observation: Observation): void {
+    this.observe(rowOf(observation), observation.valueM, observation.noiseM, Infinity);
   }
 
   /** Takes it that the vehicle is on the road through `road`, give or take the driver's line. */

@@ -31,7 +31,11 @@ export class Odometry {
 
   /** Takes a fix's speed and heading, unless they are stale copies or impossible. */
   addVelocity(fix: Fix): void {
-    const { timeS, speedMps, headingDeg } = fix;
+    const { timeS } = fix;
+    // Some phones say zero for what they don't know.
+    const isUnderWay = this.speed.fromPositions.lastValue > ODOMETRY.underWayMps;
+    const speedMps = fix.speedMps === 0 && isUnderWay ? null : fix.speedMps;
+    const headingDeg = fix.headingDeg === 0 ? null : fix.headingDeg;
     const speeds = this.speed.reported;
     const isMoving = speedMps === null || speedMps > FIXES.movingMps;
     if (speedMps !== null && !(isMoving && speedMps === this.lastFix?.speedMps)) {
@@ -82,9 +86,9 @@ export class Odometry {
       northM += simpsonS * northMps;
       lengthM += simpsonS * speedMps;
     }
-    const middleS = fromS + spanS / 2;
-    const speedErrorM = spanS * Math.min(FIXES.maxAccelMps2, speed.errorAt(middleS));
-    const courseErrorRad = Math.min(Math.PI / 2, course.errorAt(middleS));
+
+    const speedErrorM = spanS * Math.min(FIXES.maxAccelMps2, speed.errorOver(fromS, toS));
+    const courseErrorRad = Math.min(Math.PI / 2, course.errorOver(fromS, toS));
     return {
       eastM,
       northM,
@@ -92,7 +96,7 @@ export class Odometry {
       acrossErrorM: (lengthM + speedErrorM) * courseErrorRad,
       eastMps,
       northMps,
-      velocityErrorMps: speed.errorAt(toS),
+      velocityErrorMps: speed.errorOver(toS, toS),
     };
   }
 }

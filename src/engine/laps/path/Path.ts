@@ -8,6 +8,8 @@ export interface Knot extends TimedPosition {
   eastMps: number;
   northMps: number;
   velocityErrorMps: number;
+  /** The error along the road in the step from the knot before, which drift has no part in. */
+  stepErrorM: number;
   /** False when the fix was wild or of poor accuracy. */
   isSound: boolean;
 }

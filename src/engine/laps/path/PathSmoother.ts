@@ -2,7 +2,15 @@ import type { VehicleState } from '../../frames';
 import type { Fix } from '../../readings';
 import type { Pose } from '../geometry';
 import { FIXES, PATH } from '../tuning';
-import { DRIFT_EAST, DRIFT_NORTH, DriftEstimate, EAST, NORTH, STATE_SIZE } from './DriftEstimate';
+import {
+  DRIFT_EAST,
+  DRIFT_NORTH,
+  DriftEstimate,
+  EAST,
+  NORTH,
+  STATE_SIZE,
+  type Observation,
+} from './DriftEstimate';
 import { FixScreen } from './FixScreen';
 import { Odometry, type TimedPosition } from './Odometry';
 import { Path, poseOf, type Knot } from './Path';
@@ -57,6 +65,7 @@ export class PathSmoother {
       eastMps: 0,
       northMps: 0,
       velocityErrorMps: Infinity,
+      stepErrorM: 0,
       isSound: true,
     };
     const estimate = DriftEstimate.around(position);
@@ -88,21 +97,22 @@ export class PathSmoother {
 
   private filter(previous: Step, step: Step): void {
     const { fix, knot, accuracyM } = step;
-    const { scatterM, extraErrorM, driftShare } = this.receiver;
+    const { extraErrorM, driftShare } = this.receiver;
     const spanS = fix.timeS - previous.fix.timeS;
     const travel = this.odometry.travel(fix.timeS - Math.min(spanS, PATH.blindGapS), fix.timeS);
     knot.eastMps = travel.eastMps;
     knot.northMps = travel.northMps;
     knot.velocityErrorMps = travel.velocityErrorMps;
 
-    const noiseM = scatterM + Math.max(0, accuracyM - FIXES.usualAccuracyM) / 2;
+    const observations = this.observationsOf(step);
+    knot.stepErrorM = 1 / Math.hypot(1 / observations[0].noiseM, 1 / travel.alongErrorM);
     let estimate = previous.estimate.after(travel, spanS, extraErrorM);
-    let isWild = estimate.isWild(fix, noiseM, poseOf(knot));
+    let isWild = observations.some((observation) => estimate.isWild(observation));
     if (spanS > PATH.blindGapS || (isWild && fix.timeS - previous.agreedS > FIXES.maxRefusalS)) {
       estimate = DriftEstimate.around(fix);
       isWild = false;
     }
-    if (!isWild) estimate.observeFix(fix, noiseM);
+    if (!isWild) for (const observation of observations) estimate.observeFix(observation);
     step.estimate = estimate;
     step.agreedS = isWild ? previous.agreedS : fix.timeS;
     knot.isSound = !isWild && accuracyM <= FIXES.goodAccuracyM;
@@ -112,6 +122,21 @@ export class PathSmoother {
     const isMoving = Math.hypot(knot.eastMps, knot.northMps) > FIXES.movingMps;
     const road = driftShare > 0 && isMoving ? this.road?.beside(poseOf(knot)) : null;
     if (road) estimate.observeRoad(road);
+  }
+
+  private observationsOf({ fix, knot, accuracyM }: Step): Observation[] {
+    const { towardEast, towardNorth } = poseOf(knot);
+    const poorM = Math.max(0, accuracyM - FIXES.usualAccuracyM) / 2;
+    const seenAlong = (east: number, north: number, scatterM: number): Observation => ({
+      towardEast: east,
+      towardNorth: north,
+      valueM: east * fix.eastM + north * fix.northM,
+      noiseM: scatterM + poorM,
+    });
+    return [
+      seenAlong(towardEast, towardNorth, this.receiver.alongScatterM),
+      seenAlong(towardNorth, -towardEast, this.receiver.acrossScatterM),
+    ];
   }
 
   private smooth(): void {

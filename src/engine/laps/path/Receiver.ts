@@ -2,17 +2,15 @@ import { clamp, wrapAngle } from '../../math/scalar';
 import { distanceBetween } from '../geometry';
 import { ODOMETRY, RECEIVER } from '../tuning';
 import type { Odometry, TimedPosition } from './Odometry';
+import { ScatterGauge } from './ScatterGauge';
 import type { Series } from './Series';
 
 const LAG_COUNT = Math.round((RECEIVER.maxLagS - RECEIVER.minLagS) / RECEIVER.lagStepS) + 1;
 /** Two-point Gauss quadrature samples this share of a span either side of its middle. */
 const GAUSS_OFFSET = 0.5 / Math.sqrt(3);
-/** The median of a normal variable's size, in standard deviations. */
-const MEDIAN_SIGMAS = 0.6745;
 
 /** Finds the delay at which one reported quantity best matches the positions. */
 class LagSearch {
-  count = 0;
   private readonly costs = new Array<number>(LAG_COUNT).fill(0);
 
   add(mismatchM: (lagS: number) => number): void {
@@ -20,11 +18,9 @@ class LagSearch {
       const sizeM = Math.abs(mismatchM(RECEIVER.minLagS + i * RECEIVER.lagStepS));
       this.costs[i] += Math.min(sizeM, RECEIVER.maxMismatchM) ** 2;
     }
-    this.count++;
   }
 
   get lagS(): number {
-    if (this.count === 0) return 0;
     const { costs } = this;
     const i = clamp(costs.indexOf(Math.min(...costs)), 1, LAG_COUNT - 2);
     const curvature = costs[i - 1] - 2 * costs[i] + costs[i + 1];
@@ -33,40 +29,11 @@ class LagSearch {
   }
 }
 
-/** The recent mismatches between positions and odometry in one direction. */
-class Mismatches {
-  private readonly sizesM: number[] = [];
-  private readonly changesM: number[] = [];
-  private lastM = 0;
-
-  add(mismatchM: number): void {
-    this.sizesM.push(Math.abs(mismatchM));
-    this.changesM.push(Math.abs(mismatchM - this.lastM));
-    this.lastM = mismatchM;
-    if (this.sizesM.length <= RECEIVER.noiseWindow) return;
-    this.sizesM.shift();
-    this.changesM.shift();
-  }
-
-  /** White position noise enters a change of mismatch with weights 1, −2 and 1. */
-  get scatterM(): number {
-    return this.spreadOf(this.changesM) / Math.sqrt(6);
-  }
-
-  get spreadM(): number {
-    return this.spreadOf(this.sizesM);
-  }
-
-  private spreadOf(sizesM: number[]): number {
-    if (sizesM.length < RECEIVER.noiseEvery) return Infinity;
-    return Float64Array.from(sizesM).sort()[sizesM.length >> 1] / MEDIAN_SIGMAS;
-  }
-}
-
 /** Learns how late and how noisy this receiver is, by comparing its positions with its velocity. */
 export class Receiver {
-  /** White noise on each axis of a position. */
-  scatterM: number = RECEIVER.phoneScatterM;
+  /** White noise in a position, along the direction of travel and across it. */
+  alongScatterM: number = RECEIVER.phoneScatterM;
+  acrossScatterM: number = RECEIVER.phoneScatterM;
   /** 1 for a phone, whose drift is taken out, down to 0 for a logger, whose positions stand. */
   driftShare = 1;
   /** Odometry error per second beyond what its own samples suggest. */
@@ -74,8 +41,8 @@ export class Receiver {
 
   private readonly speedLag = new LagSearch();
   private readonly courseLag = new LagSearch();
-  private readonly along = new Mismatches();
-  private readonly across = new Mismatches();
+  private readonly along = new ScatterGauge();
+  private readonly across = new ScatterGauge();
   /** Positions about a second apart, waiting for the velocity reports that cover every lag. */
   private readonly waiting: TimedPosition[] = [];
   private chordCount = 0;
@@ -122,35 +89,45 @@ export class Receiver {
     if (isReported(speed.reported)) {
       this.speedLag.add(alongM);
       speed.lagS = this.speedLag.lagS;
-      this.along.add(alongM(speed.lagS));
+      this.along.add(
+        alongM(speed.lagS),
+        spanS * speed.reported.errorAt(middleS + speed.lagS) + (chordM * (1 - chordShare)) / 4,
+      );
     }
     if (isReported(course.reported)) {
       this.courseLag.add(acrossM);
       course.lagS = this.courseLag.lagS;
-      this.across.add(acrossM(course.lagS));
+      this.across.add(
+        acrossM(course.lagS),
+        chordM * course.reported.errorAt(middleS + course.lagS),
+      );
     }
-    this.chordCount++;
-    if (this.chordCount >= RECEIVER.settledCount && this.chordCount % RECEIVER.noiseEvery === 0) {
-      this.judgeNoise();
-    }
+    if (++this.chordCount >= RECEIVER.settledCount) this.judgeNoise();
   }
 
   private judgeNoise(): void {
-    const measuredM = Math.min(this.along.scatterM, this.across.scatterM);
-    if (measuredM === Infinity) {
+    const { along, across } = this;
+    const { minScatterM, phoneScatterM, loggerScatterM, phoneLikeScatterM } = RECEIVER;
+    const gauges = [along, across].filter((gauge) => gauge.isSettled);
+    const wanderM = Math.max(0, ...gauges.map((gauge) => gauge.wanderM));
+    this.extraErrorM = Math.sqrt(Math.max(0, wanderM ** 2 - RECEIVER.explainedMismatchM ** 2));
+    if (gauges.length === 0) {
       // Positions alone can't be told from their drift.
-      [this.driftShare, this.extraErrorM] = [0, 0];
+      this.driftShare = 0;
       return;
     }
-    const { loggerScatterM, phoneLikeScatterM, explainedMismatchM } = RECEIVER;
-    this.scatterM = Math.max(RECEIVER.minScatterM, measuredM);
+    const leastM = Math.max(minScatterM, Math.min(...gauges.map((gauge) => gauge.scatterM)));
+    this.acrossScatterM = across.isSettled ? leastM : Math.min(leastM, phoneScatterM);
+    // Time stamps that jitter scatter the positions along the road only.
+    const hasJitter =
+      along.isSettled && along.scatterM > RECEIVER.jitterRatio * this.acrossScatterM;
+    this.alongScatterM = hasJitter ? along.scatterM : leastM;
+
+    // Only scatter across the road is sure to be noise in the positions themselves.
+    const scatterShare = across.isSettled
+      ? (leastM - loggerScatterM) / (phoneLikeScatterM - loggerScatterM)
+      : 0;
     this.driftShare =
-      this.odometry.speed.lagS > RECEIVER.phoneLikeLagS
-        ? 1
-        : clamp((measuredM - loggerScatterM) / (phoneLikeScatterM - loggerScatterM), 0, 1);
-    const spreadM = Math.max(...[this.along.spreadM, this.across.spreadM].filter(Number.isFinite));
-    this.extraErrorM = Math.sqrt(
-      Math.max(0, spreadM ** 2 - 2 * measuredM ** 2 - explainedMismatchM ** 2),
-    );
+      this.odometry.speed.lagS > RECEIVER.phoneLikeLagS ? 1 : clamp(scatterShare, 0, 1);
   }
 }

@@ -21,7 +21,7 @@ export class Series {
 
   /** `unseenRate` is how fast the quantity can change per second where there are no samples. */
   constructor(
-    private readonly noise: number,
+    public noise: number,
     private readonly unseenRate: number,
   ) {}
 
@@ -33,8 +33,11 @@ export class Series {
     return this.values[this.values.length - 1] ?? 0;
   }
 
+  /** How far the last sample but one lies off the straight line between its neighbours. */
   get lastBend(): number {
-    return Math.abs(this.bends[this.bends.length - 1] ?? 0);
+    const { times, bends } = this;
+    const i = times.length - 2;
+    return i < 1 ? 0 : Math.abs(bends[i]) * (times[i + 1] - times[i]) * (times[i] - times[i - 1]);
   }
 
   add(timeS: number, value: number): void {
@@ -65,6 +68,13 @@ export class Series {
     const share = (1 + sinceS / spanS) / 3;
     const bend = bends[i] * (1 - share) + bends[i + 1] * share;
     return values[i] + sinceS * ((values[i + 1] - values[i]) / spanS - (spanS - sinceS) * bend);
+  }
+
+  /** The typical error of the curve's mean over a span. */
+  errorOver(fromS: number, toS: number): number {
+    const beyondS = Math.max(0, toS - Math.max(fromS, this.lastTimeS));
+    const error = this.errorAt((fromS + toS) / 2);
+    return beyondS > 0 ? Math.max(error, (this.errorAt(toS) * beyondS) / (toS - fromS) / 2) : error;
   }
 
   /** The typical error of the curve around `timeS`. */

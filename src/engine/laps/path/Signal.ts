@@ -3,7 +3,7 @@ import { Series } from './Series';
 
 export interface Curve {
   valueAt(timeS: number): number;
-  errorAt(timeS: number): number;
+  errorOver(fromS: number, toS: number): number;
 }
 
 interface SignalTuning {
@@ -32,15 +32,18 @@ export class Signal {
 
   private readonly plain: Curve = {
     valueAt: (timeS) => this.reported.valueAt(timeS + this.lagS),
-    errorAt: (timeS) => this.reported.errorAt(timeS + this.lagS),
+    errorOver: (fromS, toS) => this.reported.errorOver(fromS + this.lagS, toS + this.lagS),
   };
 
   private readonly aided: Curve = {
     valueAt: (timeS) => this.unexplained.valueAt(timeS + this.lagS) + this.motionSum.valueAt(timeS),
-    errorAt: (timeS) => this.unexplained.errorAt(timeS + this.lagS),
+    errorOver: (fromS, toS) => this.unexplained.errorOver(fromS + this.lagS, toS + this.lagS),
   };
 
-  constructor(tuning: SignalTuning, positionNoise: number) {
+  constructor(
+    private readonly tuning: SignalTuning,
+    positionNoise: number,
+  ) {
     this.reported = new Series(tuning.noise, tuning.unseenRate);
     this.unexplained = new Series(tuning.noise, tuning.unseenRateWithMotion);
     this.fromPositions = new Series(positionNoise, tuning.unseenRate);
@@ -52,6 +55,10 @@ export class Signal {
     this.unexplained.add(timeS, value - this.motionSum.valueAt(timeS - this.lagS));
     this.reportedBend += weight * (this.reported.lastBend - this.reportedBend);
     this.unexplainedBend += weight * (this.unexplained.lastBend - this.unexplainedBend);
+    this.unexplained.noise = Math.max(
+      this.tuning.noise,
+      ODOMETRY.noisePerBend * this.unexplainedBend,
+    );
   }
 
   /** The rate of change that the motion readings show. */
@@ -65,9 +72,8 @@ export class Signal {
   }
 
   bestBetween(fromS: number, toS: number): Curve {
-    const middleS = (fromS + toS) / 2;
     const curve = this.motionHelps(fromS, toS) ? this.aided : this.plain;
-    return this.fromPositions.errorAt(middleS) < curve.errorAt(middleS)
+    return this.fromPositions.errorOver(fromS, toS) < curve.errorOver(fromS, toS)
       ? this.fromPositions
       : curve;
   }
