@@ -1,3 +1,4 @@
+import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 import { parseRecording } from '@/engine/recording';
@@ -130,6 +131,7 @@ describe.each(['ios', 'android'])('on %s', (system) => {
       fakePhone.choose(await exported(id));
 
       expect(await pickRecording(recorder.openRecording)).toBe(1);
+      expect(new File(fakePhone.pickedUri).exists).toBe(false);
       expect(await lastDrive()).toMatchObject({
         origin: 'file',
         measurements,

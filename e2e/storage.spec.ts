@@ -42,9 +42,9 @@ test('a second tab says where the drives are, and gets them once the first close
   const second = await context.newPage();
   await launch(second);
   await openTab(second, 'History');
+  await expect(second.getByRole('button', { name: 'Try again' })).toBeVisible();
   await expect(visibleText(second, /open in another tab/).last()).toBeVisible();
 
   await page.close();
-  await tap(second, 'Try again');
   await expect(visibleText(second, /No drives yet/)).toBeVisible();
 });

@@ -109,7 +109,7 @@ export const fakePhone = {
   /** The next file that the user picks. */
   choose(text) {
     const { File, Paths } = require('expo-file-system');
-    const copy = new File(Paths.cache, 'picked.csv');
+    const copy = new File(Paths.cache, 'DocumentPicker', 'picked.csv');
     copy.write(text);
     fakePhone.pickedUri = copy.uri;
   },

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 
 import type { DriveDetail, DriveListItem, DriveTrace } from '@/lib/model';
 import { queryKeys } from '@/lib/queryKeys';
+import { removePickedCopies } from '@/services/sensors/pickedFile';
 
 import { useDataServices } from './DataProvider';
 import { useIsPro } from './useIsPro';
@@ -57,6 +58,7 @@ export function useDeleteAllDrivesData(): Mutation<void> {
   const queryClient = useQueryClient();
   return useLibraryMutation(async (library) => {
     await library.deleteAll();
+    removePickedCopies();
     queryClient.removeQueries({ queryKey: queryKeys.traces });
     queryClient.removeQueries({ queryKey: queryKeys.records, type: 'inactive' });
   });

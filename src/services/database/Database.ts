@@ -46,8 +46,14 @@ export class Database {
 
   /** Empties the tables, then rebuilds the file and its log so that no trace stays in either. */
   async erase(): Promise<void> {
-    await this.write((sql) => sql.exec(DELETE_EVERYTHING));
-    await this.read((sql) => sql.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'));
+    // Zeroing each page through the log would need as much free space as the database takes.
+    await this.read((sql) => sql.exec('PRAGMA secure_delete = OFF'));
+    try {
+      await this.write((sql) => sql.exec(DELETE_EVERYTHING));
+      await this.read((sql) => sql.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'));
+    } finally {
+      await this.read((sql) => sql.exec('PRAGMA secure_delete = ON'));
+    }
   }
 
   /** A failure is not remembered, so the next call tries again. */

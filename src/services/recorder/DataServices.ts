@@ -35,19 +35,15 @@ export class DataServices {
 
   /** Loads the known tracks and recovers unfinished drives. A failure is shown and retried. */
   launch(): Promise<void> {
-    const { errors } = this.pipeline.writer;
-    this.launching ??= this.load().then(
-      () => errors.notify(null),
-      (cause: unknown) => {
-        errors.notify(messageOf(cause));
-        this.launching = null;
-        this.retryTimer = setTimeout(() => void this.launch(), RETRY_MS);
-      },
-    );
+    this.launching ??= this.load().catch((cause: unknown) => {
+      this.pipeline.writer.errors.notify(messageOf(cause));
+      this.launching = null;
+      this.retryTimer = setTimeout(() => void this.launch(), RETRY_MS);
+    });
     return this.launching;
   }
 
-  /** Calls back whenever a finished or recovered drive has been stored. */
+  /** Calls back whenever storage has something new to read, such as a finished drive. */
   subscribeSaves(listener: () => void): Unsubscribe {
     return this.pipeline.writer.completions.subscribe(listener);
   }
@@ -62,7 +58,12 @@ export class DataServices {
   }
 
   private async load(): Promise<void> {
-    this.pipeline.courses.addSaved(await this.pipeline.database.read(listTracks));
+    const { courses, database, writer } = this.pipeline;
+    courses.addSaved(await database.read(listTracks));
     await recoverDrives(this.pipeline);
+    if (this.retryTimer === undefined) return;
+    // Storage is back: clear its error, and have the reads that failed made again.
+    await writer.save();
+    writer.completions.notify();
   }
 }

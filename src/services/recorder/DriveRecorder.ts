@@ -147,7 +147,7 @@ export class DriveRecorder implements Recorder {
   /** Starts or stops the phone, to match what is asked for and what the standby rule allows. */
   private syncPhone(): void {
     const { turn, phoneRequest } = this;
-    const isAllowed = this.standby.allowsGps(turn?.session?.isTiming() ?? false);
+    const isAllowed = this.standby.allowsGps(Boolean(turn?.session?.drive));
     if (turn?.origin === 'phone' && !(phoneRequest && isAllowed)) this.endTurn('keep');
     if (turn || !phoneRequest || !this.phone.foreground.isActive()) return;
     const source = this.phone.createSource({

@@ -87,8 +87,8 @@ export class Session implements ReadingSink {
     this.command(() => this.engine.advanceTo(timeS));
   }
 
-  isTiming(): boolean {
-    return this.recording !== null;
+  mayAdjustClock(): boolean {
+    return this.isAtRest();
   }
 
   configure(settings: RecorderSettings): void {
@@ -151,13 +151,16 @@ export class Session implements ReadingSink {
 
   /** Not on the move: a newly configured engine would start again straight after Stop. */
   private canTakeNewCourses(): boolean {
-    const phase = this.frame?.phase;
     return (
       this.coursesRevision !== this.pipeline.courses.revision &&
       timesLaps(this.engineOptions.mode) &&
-      phase !== 'idle' &&
-      phase !== 'recording'
+      this.isAtRest()
     );
+  }
+
+  private isAtRest(): boolean {
+    const phase = this.frame?.phase ?? 'waiting_for_gps';
+    return !this.recording && (phase === 'armed' || phase === 'waiting_for_gps');
   }
 
   private saveIfDue(timeS: number): void {

@@ -8,6 +8,8 @@ interface ClockLinkOptions {
   windowS: number;
   /** A larger change is one of the clocks jumping, and is followed at once. */
   jumpS: number;
+  /** The first readings can be stale, so this many set the offset freely. */
+  warmUpReadings: number;
 }
 
 /**
@@ -16,6 +18,7 @@ interface ClockLinkOptions {
  */
 export class ClockLink {
   private offsetS = NaN;
+  private readings = 0;
   private lastArrivalS = -Infinity;
   private windowStartS = -Infinity;
   private leastDelayS = Infinity;
@@ -25,7 +28,7 @@ export class ClockLink {
 
   /** While `steady`, the offset only creeps, so that the sensor's own intervals are kept. */
   observe(stampS: number, arrivalS: number, steady: boolean): void {
-    const { windowS, jumpS } = this.options;
+    const { windowS, jumpS, warmUpReadings } = this.options;
     const sinceLastS = Math.abs(arrivalS - this.lastArrivalS);
     if (Math.abs(arrivalS - this.windowStartS) >= windowS) {
       this.earlierLeastDelayS = sinceLastS < windowS ? this.leastDelayS : Infinity;
@@ -37,8 +40,9 @@ export class ClockLink {
 
     const targetS = Math.min(this.leastDelayS, this.earlierLeastDelayS);
     const slewS = MAX_STEADY_SLEW * sinceLastS;
+    const isWarm = ++this.readings > warmUpReadings;
     this.offsetS =
-      steady && Math.abs(targetS - this.offsetS) < jumpS
+      steady && isWarm && Math.abs(targetS - this.offsetS) < jumpS
         ? clamp(targetS, this.offsetS - slewS, this.offsetS + slewS)
         : targetS;
   }

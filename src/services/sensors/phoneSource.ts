@@ -18,7 +18,7 @@ export function createPhoneSource({ motion, onProblem }: PhoneOptions): ReadingS
     nowS,
     async run(sink, signal) {
       // In the background deliveries are late, which says nothing about the clocks.
-      const isSteady = (): boolean => sink.isTiming() || !foreground.isActive();
+      const isSteady = (): boolean => !sink.mayAdjustClock() || !foreground.isActive();
 
       const fixes = new FixMerger(Platform.OS === 'android');
       feedLocations(

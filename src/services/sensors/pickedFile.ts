@@ -1,5 +1,5 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 
 import type { ChosenFile } from './types';
 
@@ -14,6 +14,12 @@ function* readChunks(file: File): Generator<Uint8Array> {
   } finally {
     handle.close();
   }
+}
+
+/** For the copies of an opening that the app's closing cut short. */
+export function removePickedCopies(): void {
+  const folder = new Directory(Paths.cache, 'DocumentPicker');
+  if (folder.exists) folder.delete();
 }
 
 /** The picker gives a copy in the cache, which is removed afterwards. */

@@ -10,6 +10,9 @@ async function* readChunks(file: Blob): AsyncGenerator<Uint8Array> {
   }
 }
 
+/** A browser reads the user's own file, and makes no copy. */
+export function removePickedCopies(): void {}
+
 export function withPickedFile<Result>(
   asset: DocumentPickerAsset,
   open: (file: ChosenFile) => Promise<Result>,

@@ -7,8 +7,8 @@ export interface ReadingSink {
   receive(readings: readonly Reading[]): void;
   /** Time has passed on the readings' clock, whether or not anything arrived. */
   advanceTo(timeS: number): void;
-  /** True during a drive, when the readings' clock must not be adjusted. */
-  isTiming(): boolean;
+  /** False during a drive and on the move, when a step in the clock would bend a result. */
+  mayAdjustClock(): boolean;
 }
 
 /** The phone, a demo drive or a file. */

@@ -8,7 +8,7 @@ function observe(link, delaysS, { fromS = 0, steady = false, stampOriginS = 5000
   return link.timeS(stampOriginS);
 }
 
-const newLink = () => new ClockLink({ windowS: 5, jumpS: 2 });
+const newLink = () => new ClockLink({ windowS: 5, jumpS: 2, warmUpReadings: 2 });
 
 test('the least delayed reading sets the offset', () => {
   expect(observe(newLink(), [0.3, 0.05, 0.9, 0.2])).toBeCloseTo(0.05, 6);
@@ -20,6 +20,10 @@ test('while steady, neither late nor early readings move it by more than a few m
 
   expect(observe(link, Array(30).fill(1.5), { fromS: 2, steady: true })).toBeCloseTo(0.3, 2);
   expect(observe(link, Array(30).fill(0.01), { fromS: 32, steady: true })).toBeCloseTo(0.3, 2);
+});
+
+test('a stale first reading is not held on to, even when steady from the start', () => {
+  expect(observe(newLink(), [1.9, 0.1, 0.1], { steady: true })).toBeCloseTo(0.1, 6);
 });
 
 test('a clock that stood still during sleep is picked up at the first reading after it', () => {
