@@ -37,7 +37,7 @@ test('acceptance 2: a demo launch to 100 mph gives a slip with splits and a Hist
   }
   expect(screen.getByTestId('slip-headline')).toHaveTextContent(/\d\.\d\d/);
   await goBack();
-  expect(shown('first')).toHaveTextContent(/^\d\.\d\d$/);
+  expect(shown('first')).toHaveTextContent('–');
   expect(screen.getByText('5 free 0–60 runs left')).toBeOnTheScreen();
   await openTab('History');
   expect(screen.getAllByTestId('drive')).toHaveLength(1);
@@ -152,15 +152,19 @@ test('Calibrate starts again, and with motion denied G is unavailable', async ()
   expect(screen.getByRole('button', { name: 'Calibrate' })).toBeDisabled();
 });
 
-test('the screen is kept awake only while the cockpit is on show', async () => {
+test('the screen is kept awake for the cockpit and its slip, and not for other tabs', async () => {
   await launchApp();
   expect(activateKeepAwakeAsync).toHaveBeenCalled();
   deactivateKeepAwake.mockClear();
+  await runDemo(40);
+  expect(screen.getByTestId('slip')).toBeOnTheScreen();
+  expect(deactivateKeepAwake).not.toHaveBeenCalled();
+  await goBack();
   await openTab('History');
   expect(deactivateKeepAwake).toHaveBeenCalled();
 });
 
-test('the chosen vehicle gets the drive', async () => {
+test('the chosen vehicle gets the drive, whose time stays on show', async () => {
   const { data, queryClient } = await launchApp();
   const kart = await data.library.addVehicle({ name: 'Kart 7', type: 'kart', weightKg: null });
   await act(() => queryClient.invalidateQueries());
@@ -169,6 +173,8 @@ test('the chosen vehicle gets the drive', async () => {
   expect(screen.getByText('2.0 g', { includeHiddenElements: true })).toBeOnTheScreen();
   await drive(demoDrive('drag'));
   expect(await rows('drives')).toMatchObject([{ vehicle_id: kart.id }]);
+  await goBack();
+  expect(shown('first')).toHaveTextContent(/^\d\.\d\d$/);
 });
 
 test('a recording opens on its slip, and any other file says why not', async () => {

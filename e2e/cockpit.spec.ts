@@ -1,4 +1,4 @@
-import { playDemo, startPausedDemo } from '../tools/web/demo';
+import { installClock, playDemo, startPausedDemo } from '../tools/web/demo';
 import { expect, goBack, launch, openTab, tap, test, visibleText } from './support/app';
 
 const shown = (page, name) => page.getByTestId(`cockpit-${name}`);
@@ -14,7 +14,7 @@ async function runFastDemo(page, mode) {
 }
 
 async function launchPaused(page, mode) {
-  await page.clock.install();
+  await installClock(page);
   await launch(page, { pro: true, settings: { mode } });
   await startPausedDemo(page);
 }

@@ -1,6 +1,6 @@
 import { DESIGNS } from '../src/features/designs/designs';
 import { COCKPIT_SCHEMES } from '../src/theme/cockpitSchemes';
-import { playDemo, startPausedDemo, tapNow } from '../tools/web/demo';
+import { chooseLook, installClock, playDemo, settle, startPausedDemo } from '../tools/web/demo';
 import { expect, launch, test } from './support/app';
 import { textFaults } from './support/textFaults';
 
@@ -9,24 +9,6 @@ const SMALLEST = { width: 320, height: 568 };
 const TABLET = { width: 820, height: 1180 };
 const bothWays = (...sizes) =>
   sizes.flatMap((size) => [size, { width: size.height, height: size.width }]);
-
-/** Lets the paused page lay itself out, which takes a few turns of its timers. */
-async function settle(page) {
-  for (let turn = 0; turn < 3; turn++) {
-    await page.waitForTimeout(20);
-    await page.clock.runFor(2);
-  }
-}
-
-async function chooseLook(page, design, scheme) {
-  await tapNow(page, 'More');
-  await tapNow(page, 'Choose design');
-  await page.getByRole('radio', { name: scheme.name }).dispatchEvent('click');
-  const card = page.getByRole('radio', { name: design.name, exact: true });
-  while ((await card.count()) === 0) await page.clock.runFor(20);
-  await card.dispatchEvent('click');
-  await tapNow(page, 'Go back');
-}
 
 async function expectWhole(page, sizes, look) {
   const panel = page.getByTestId('cockpit-panel');
@@ -45,7 +27,7 @@ async function expectWhole(page, sizes, look) {
 }
 
 async function launchMidDemo(page, settings, atS) {
-  await page.clock.install();
+  await installClock(page);
   await launch(page, { pro: true, settings });
   await startPausedDemo(page);
   await playDemo(page, atS);
@@ -55,7 +37,7 @@ for (const scheme of COCKPIT_SCHEMES) {
   test(`all 16 designs in ${scheme.name} are whole and legible both ways up`, async ({ page }) => {
     await launchMidDemo(page, { mode: 'lap' }, 112);
     for (const design of DESIGNS) {
-      await chooseLook(page, design, scheme);
+      await chooseLook(page, design.name, scheme.name);
       await expectWhole(page, bothWays(PHONE), design.name);
     }
   });
@@ -71,7 +53,7 @@ for (const [name, settings, atS] of FULLEST) {
   test(`all 16 designs fit the smallest phone and a tablet in ${name}`, async ({ page }) => {
     await launchMidDemo(page, settings, atS);
     for (const design of DESIGNS) {
-      await chooseLook(page, design, COCKPIT_SCHEMES[0]);
+      await chooseLook(page, design.name, COCKPIT_SCHEMES[0].name);
       await expectWhole(page, bothWays(SMALLEST, TABLET), design.name);
     }
   });

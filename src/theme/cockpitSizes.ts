@@ -35,7 +35,7 @@ export const LEAST_GAUGE_SIZES = {
   sweep: [130, 76],
   lean: [110, 62],
   level: [150, 40],
-  headed: [84, 62],
+  headed: [100, 62],
   upright: [80, 120],
   tape: [100, 130],
   trace: [260, 44],

@@ -11,7 +11,7 @@ import { parseSettingLine, type RecordingSettings } from './settings';
 const MOST_LINES_BEFORE_HEADER = 100;
 const LONGEST_LINE = 10_000;
 
-const NO_HEADER = `This is not a recording: no line names the columns (${COLUMNS.join(',')}).`;
+const NO_HEADER = `This is not a recording: no line names the columns (${COLUMNS.join(', ')}).`;
 const NOT_TEXT =
   'This is not plain UTF-8 text. Unzip it if it is an archive, or save it as "CSV UTF-8".';
 

@@ -56,7 +56,7 @@ export function DemoTools({ wide }: { wide: boolean }): ReactElement {
       <StopTool label="End demo" wide={wide} />
       <Tool
         icon="play-forward-outline"
-        label={`Speed ${speed}×`}
+        label={speed === 1 ? 'Speed up' : `${speed}× speed`}
         spoken={nextSpeed > speed ? 'Speed up demo' : 'Slow down demo'}
         onPress={() => recorder.setDemoSpeed(nextSpeed)}
       />

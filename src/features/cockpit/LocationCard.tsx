@@ -1,19 +1,24 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { Platform, ScrollView, StyleSheet } from 'react-native';
 
 import { Button, Card, Text } from '@/components/ui';
 import { usePermissions } from '@/hooks/usePermissions';
 import { sizes } from '@/theme';
 
+const WHY = Platform.select({
+  web: 'Speed and times come from GPS. Allow location in the browser’s settings for this page.',
+  default: 'Speed and times come from GPS. Your position stays on this phone.',
+});
+
 export function LocationCard(): ReactElement {
   const { location, requestLocation, openSettings } = usePermissions();
   return (
-    <ScrollView contentContainerStyle={styles.centred}>
+    <ScrollView style={styles.ownHeight}>
       <Card title="Location required" style={styles.card}>
         <Text variant="detail" tone="secondary">
           {location === 'approximate'
             ? 'Approximate location gives no speed. Turn on precise location for this app.'
-            : 'Speed and times come from GPS. Your position stays on this phone.'}
+            : WHY}
         </Text>
         {location === 'undetermined' ? (
           <Button label="Allow location" onPress={requestLocation} />
@@ -26,6 +31,6 @@ export function LocationCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  centred: { flexGrow: 1, justifyContent: 'center' },
+  ownHeight: { flexGrow: 0 },
   card: { width: '100%', maxWidth: sizes.pageWidth, alignSelf: 'center' },
 });

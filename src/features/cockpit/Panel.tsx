@@ -2,12 +2,10 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Notice } from '@/components/ui';
 import { DesignView } from '@/features/designs/DesignView';
 import type { Design } from '@/features/designs/cells';
 import { GaugeContext, useGaugeSetup } from '@/features/gauges/GaugeContext';
 import { useIsPro } from '@/hooks/useIsPro';
-import { useRecorderStatus } from '@/hooks/useRecorder';
 import { timesLaps } from '@/lib/model';
 import { radii } from '@/theme';
 import type { CockpitScheme } from '@/theme/cockpitSchemes';
@@ -49,6 +47,7 @@ export function Panel({ design, scheme, arrangement }: Props): ReactElement {
     paddingRight: metrics.padding,
   };
   const width = window.width - deckWidth - padding.paddingLeft - padding.paddingRight;
+  const showsInstruments = !facts.openingFile && !(facts.locationBlocked && compact);
   const isMirrored = design.mirrored && !facts.locationBlocked && !facts.openingFile;
   return (
     <GaugeContext value={setup}>
@@ -63,23 +62,13 @@ export function Panel({ design, scheme, arrangement }: Props): ReactElement {
       >
         <View style={[styles.fill, { gap: metrics.gap }, isMirrored && styles.mirrored]}>
           <PanelHeader facts={facts} metrics={metrics} width={width} />
-          <Failure />
-          {facts.openingFile ? (
-            <ImportProgress />
-          ) : facts.locationBlocked ? (
-            <LocationCard />
-          ) : (
-            <Instruments design={design} metrics={metrics} width={width} />
-          )}
+          {facts.openingFile && <ImportProgress />}
+          {facts.locationBlocked && <LocationCard />}
+          {showsInstruments && <Instruments design={design} metrics={metrics} width={width} />}
         </View>
       </View>
     </GaugeContext>
   );
-}
-
-function Failure(): ReactElement | null {
-  const message = useRecorderStatus(({ saveError, sourceError }) => saveError ?? sourceError);
-  return message === null ? null : <Notice status="bad" message={message} />;
 }
 
 function Instruments(props: {

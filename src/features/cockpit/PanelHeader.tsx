@@ -24,7 +24,7 @@ interface Props {
 /** The note and the GPS badge at their longest, side by side. */
 const TOP_LINE_EM = 23;
 
-/** The state in words, the GPS quality and whose drive it is. Its height never changes with them. */
+/** The state in words, the GPS quality and whose drive it is. Only an error makes it taller. */
 export function PanelHeader({ facts, metrics, width }: Props): ReactElement {
   const { scheme, fontScale } = useGaugeSetup();
   const { title, detail, tone } = useLive((frame) => headlineFor(frame, facts));
@@ -37,6 +37,7 @@ export function PanelHeader({ facts, metrics, width }: Props): ReactElement {
     Math.min(metrics.headline * growth, width / (textWidthEm(LONGEST_TITLE) + 1)),
   );
   const detailSize = metrics.detail * growth;
+  const adviceWidth = isTwoLines ? width - (noteSize * TOP_LINE_EM) / 2 : width;
 
   const state = (
     <View style={styles.state}>
@@ -53,9 +54,13 @@ export function PanelHeader({ facts, metrics, width }: Props): ReactElement {
   );
   const advice = (
     <GaugeText
-      size={Math.max(COCKPIT.compact.detail, Math.min(detailSize, width / textWidthEm(detail)))}
+      size={Math.max(
+        COCKPIT.compact.detail,
+        Math.min(detailSize, adviceWidth / textWidthEm(detail)),
+      )}
       color={scheme.secondary}
-      style={{ lineHeight: lineHeightOf(detailSize) }}
+      numberOfLines={2}
+      style={[styles.note, { lineHeight: lineHeightOf(detailSize) }]}
       testID="cockpit-advice"
     >
       {detail}
@@ -113,5 +118,10 @@ const styles = StyleSheet.create({
   state: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   dot: { aspectRatio: 1, borderRadius: radii.round },
   note: { flexShrink: 1 },
-  demo: { paddingHorizontal: spacing.sm, borderRadius: radii.control, overflow: 'hidden' },
+  demo: {
+    flexShrink: 0,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.control,
+    overflow: 'hidden',
+  },
 });

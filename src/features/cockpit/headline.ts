@@ -9,15 +9,15 @@ export interface CockpitFacts {
   /** With its unit. */
   entrySpeed: string;
   locationBlocked: boolean;
-  gpsFailed: boolean;
-  saveFailed: boolean;
+  sourceError: string | null;
+  saveError: string | null;
   openingFile: boolean;
   timesHidden: boolean;
 }
 
 export interface Headline {
   title: string;
-  /** What happens next, or what is wrong. It fits one line of the smallest phone. */
+  /** What happens next, or what is wrong. All but an error fit one line of a small phone. */
   detail: string;
   tone: Tone;
 }
@@ -56,11 +56,7 @@ function waitingDetail(frame: LiveFrame, { mode, entrySpeed }: CockpitFacts): st
   return frame.phase === 'armed' ? 'Launch when ready' : 'Stand still to arm a run';
 }
 
-/** The cockpit's state in words. What the driver most needs to know comes first. */
-export function headlineFor(frame: LiveFrame, facts: CockpitFacts): Headline {
-  if (facts.saveFailed) {
-    return { title: 'Not saving', detail: 'Timing goes on. Saving is tried again', tone: 'bad' };
-  }
+function stateOf(frame: LiveFrame, facts: CockpitFacts): Headline {
   if (facts.openingFile) {
     return { title: LONGEST_TITLE, detail: 'Timing the drives in the file', tone: 'secondary' };
   }
@@ -68,12 +64,12 @@ export function headlineFor(frame: LiveFrame, facts: CockpitFacts): Headline {
     return { title: 'Not timing', detail: 'A demo drive works without GPS', tone: 'warning' };
   }
   switch (frame.phase) {
-    case 'waiting_for_gps': {
-      const detail = facts.gpsFailed
-        ? 'The phone gives no position'
-        : 'It needs a clear view of the sky';
-      return { title: 'Waiting for GPS', detail, tone: 'warning' };
-    }
+    case 'waiting_for_gps':
+      return {
+        title: 'Waiting for GPS',
+        detail: 'It needs a clear view of the sky',
+        tone: 'warning',
+      };
     case 'idle':
     case 'armed': {
       // A braking run needs no standstill first.
@@ -92,4 +88,13 @@ export function headlineFor(frame: LiveFrame, facts: CockpitFacts): Headline {
             tone: 'warning',
           };
   }
+}
+
+/** The cockpit's state in words. What the driver most needs to know comes first. */
+export function headlineFor(frame: LiveFrame, facts: CockpitFacts): Headline {
+  if (facts.saveError !== null) {
+    return { title: 'Not saving', detail: `${facts.saveError} Timing goes on.`, tone: 'bad' };
+  }
+  const state = stateOf(frame, facts);
+  return { ...state, detail: facts.sourceError ?? state.detail };
 }

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import type { DriveSetup } from '@/features/gauges/GaugeContext';
 import { formatSpeed } from '@/helpers/formatUnits';
+import { useIsPro } from '@/hooks/useIsPro';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRecorderStatus } from '@/hooks/useRecorder';
 import { useSetting } from '@/hooks/useSettings';
@@ -23,11 +24,14 @@ export function useDriveSetup(): DriveSetup {
   const drive = useRecorderStatus((status) => status.drive);
   const lastFinished = useRecorderStatus((status) => status.lastFinished);
   const isDemo = useRecorderStatus(({ source }) => source === 'demo');
+  const isPro = useIsPro();
   const chosenType = useChosenVehicle()?.type;
   const vehicleType: VehicleType =
     (isDemo ? undefined : chosenType) ?? (mode === 'bike' ? 'motorcycle' : 'car');
   return useMemo(() => {
-    const last = drive === null && lastFinished?.mode === mode ? lastFinished : null;
+    // The times of a demo or a file would read as this vehicle's own.
+    const isOwn = !isDemo && lastFinished?.origin === 'phone' && lastFinished.mode === mode;
+    const last = isOwn && drive === null ? lastFinished : null;
     return {
       mode,
       units,
@@ -35,9 +39,9 @@ export function useDriveSetup(): DriveSetup {
       entrySpeedMps,
       driveStartS: drive?.startS ?? null,
       lastMeasurements: last?.measurements ?? [],
-      timesHidden: (drive ?? last)?.withheld ?? false,
+      timesHidden: drive?.withheld ?? (!isPro && !!last?.withheld),
     };
-  }, [mode, units, vehicleType, entrySpeedMps, drive, lastFinished]);
+  }, [mode, units, vehicleType, entrySpeedMps, drive, lastFinished, isDemo, isPro]);
 }
 
 export function useCockpitFacts(setup: DriveSetup): CockpitFacts {
@@ -48,8 +52,8 @@ export function useCockpitFacts(setup: DriveSetup): CockpitFacts {
     entrySpeed: formatSpeed(setup.entrySpeedMps, setup.units.speed),
     timesHidden: setup.timesHidden,
     locationBlocked: !isBorrowed && location !== 'granted' && location !== 'unknown',
-    gpsFailed: useRecorderStatus(({ sourceError }) => sourceError !== null),
-    saveFailed: useRecorderStatus(({ saveError }) => saveError !== null),
+    sourceError: useRecorderStatus(({ sourceError }) => sourceError),
+    saveError: useRecorderStatus(({ saveError }) => saveError),
     openingFile: useRecorderStatus(({ importProgress }) => importProgress !== null),
   };
 }

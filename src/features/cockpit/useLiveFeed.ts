@@ -1,19 +1,15 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 
 import { FrameFeed } from '@/features/gauges/FrameFeed';
 import { useRecorder } from '@/hooks/useRecorder';
 
-/** The recorder's frames, for as long as the cockpit is on show. Hidden gauges cost nothing. */
+/** The recorder's frames. While another screen covers the cockpit, its gauges cost nothing. */
 export function useLiveFeed(): FrameFeed {
   const recorder = useRecorder();
+  const isFocused = useIsFocused();
   const [feed] = useState(() => new FrameFeed());
-  useFocusEffect(
-    useCallback(() => {
-      feed.push(null);
-      feed.push(recorder.getFrame());
-      return recorder.subscribeFrames(feed.push);
-    }, [feed, recorder]),
-  );
+  useEffect(() => recorder.subscribeFrames(feed.push), [feed, recorder]);
+  useEffect(() => feed.setOnShow(isFocused), [feed, isFocused]);
   return feed;
 }

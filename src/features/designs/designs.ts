@@ -33,7 +33,7 @@ export const DESIGNS: readonly Design[] = [
   },
   {
     id: 'classic',
-    name: 'Classic dial',
+    name: 'Classic',
     tall: column([5, dial('speed', 'needle')], [1.8, modeGauge], [1.1, tiles]),
     wide: row([1.4, dial('speed', 'needle')], column([1.8, modeGauge], ...slots('row'))),
   },

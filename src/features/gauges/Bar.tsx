@@ -48,7 +48,7 @@ function splitBox({ width, height }: Size, look: BarLook): { readout: Box; track
   // Keeps two bars side by side from reading as one.
   const inset = look === 'headed' && width < GAUGE.bar.insetBelow ? GAUGE.gap : 0;
   return {
-    readout: { left: 0, top, width, height: readoutHeight },
+    readout: { left: inset, top, width: width - 2 * inset, height: readoutHeight },
     track: {
       left: inset,
       top: top + readoutHeight + gap,

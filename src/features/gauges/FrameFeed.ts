@@ -25,6 +25,7 @@ export const NO_SIGNAL_FRAME: LiveFrame = {
 /** The latest frames, held outside React so that each gauge subscribes to only what it shows. */
 export class FrameFeed {
   private frames: LiveFrame[] = [];
+  private isOnShow = true;
   private readonly listeners = new Set<() => void>();
 
   readonly subscribe = (listener: () => void): (() => void) => {
@@ -39,8 +40,14 @@ export class FrameFeed {
       this.frames.push(frame);
       while (this.frames[0].timeS < frame.timeS - HISTORY_S) this.frames.shift();
     }
-    this.listeners.forEach((listener) => listener());
+    if (this.isOnShow) this.listeners.forEach((listener) => listener());
   };
+
+  /** Hidden gauges are told of no frames, and catch up when they are shown again. */
+  setOnShow(isOnShow: boolean): void {
+    this.isOnShow = isOnShow;
+    if (isOnShow) this.listeners.forEach((listener) => listener());
+  }
 
   latest(): LiveFrame {
     return this.frames[this.frames.length - 1] ?? NO_SIGNAL_FRAME;

@@ -28,6 +28,7 @@ export function GaugeText({
         tabularFigures,
         {
           color,
+          includeFontPadding: false,
           fontFamily: fonts.medium,
           fontSize: size,
           lineHeight,

@@ -16,7 +16,7 @@ import { captionSize } from './textFit';
 import { useChannel, useChannelShare } from './useChannel';
 
 const NUMBER_EVERY = 10;
-const TICK_EVERY = 2;
+const TICKS_PER_NUMBER = 5;
 
 /** A scale that slides behind a fixed window, as on an aircraft's airspeed display. */
 export function Tape({ box, source }: { box: Box; source: ChannelName }): ReactElement {
@@ -29,32 +29,36 @@ export function Tape({ box, source }: { box: Box; source: ChannelName }): ReactE
   const length = (channel.max / NUMBER_EVERY) * numberSpacing;
   const slide = useAnimatedStyle(() => ({ transform: [{ translateY: share.value * length }] }));
 
-  const yOf = (value: number): number => numberSpacing + length * (1 - value / channel.max);
-  const tick = (value: number): string =>
-    linePath([
-      { x: width - labelSize * (value % NUMBER_EVERY === 0 ? 1.6 : 0.8), y: yOf(value) },
-      { x: width, y: yOf(value) },
-    ]);
-  const scale = { left: 0, top: height / 2 - yOf(0), width, height: yOf(0) + numberSpacing };
+  // The ticks repeat, so a short strip of them does. One of the whole scale would be a huge bitmap.
+  const slideTicks = useAnimatedStyle(() => ({
+    transform: [{ translateY: (height / 2 + share.value * length) % numberSpacing }],
+  }));
+  const strip = { left: 0, top: -numberSpacing, width, height: height + numberSpacing };
+  const tick = (index: number): string => {
+    const y = (index * numberSpacing) / TICKS_PER_NUMBER;
+    const left = width - labelSize * (index % TICKS_PER_NUMBER === 0 ? 1.6 : 0.8);
+    return linePath([left, width].map((x) => ({ x, y })));
+  };
+  const tickCount = (strip.height / numberSpacing) * TICKS_PER_NUMBER;
   const windowHeight = Math.min(height * GAUGE.tape.windowOfHeight, width * 0.66);
   const middle = { x: width / 2, y: height / 2 };
   return (
     <View style={[styles.placed, styles.slot, box, { backgroundColor: scheme.tile }]}>
-      <Animated.View testID="sliding-scale" style={[styles.placed, scale, slide]}>
-        <Layer size={scale}>
+      <Animated.View style={[styles.placed, strip, slideTicks]}>
+        <Layer size={strip}>
           <Path
-            d={range(0, channel.max + 1, TICK_EVERY)
-              .map(tick)
-              .join('')}
+            d={range(tickCount).map(tick).join('')}
             stroke={scheme.scale}
             strokeWidth={GAUGE.stroke}
           />
         </Layer>
+      </Animated.View>
+      <Animated.View testID="sliding-scale" style={[StyleSheet.absoluteFill, slide]}>
         {range(0, channel.max + 1, NUMBER_EVERY).map((value) => (
           <ScaleLabel
             key={value}
             text={String(value)}
-            centre={{ x: width - labelSize * 3.2, y: yOf(value) }}
+            centre={{ x: width - labelSize * 3.2, y: height / 2 - (length * value) / channel.max }}
             size={labelSize}
             color={scheme.secondary}
           />

@@ -11,6 +11,7 @@ import {
   type SpeedUnit,
 } from '@/helpers/formatUnits';
 import { MEASUREMENT_NAMES } from '@/helpers/formatWords';
+import { KMH_HEADLINE } from '@/lib/model';
 import type { Tone } from '@/theme/cockpitSchemes';
 
 import type { Figure, FigureSource } from './channels';
@@ -27,7 +28,7 @@ type Mark = MeasurementKind | { split: string };
 
 const SPEED_MARKS: Record<SpeedUnit, { main: Mark; others: Mark[] }> = {
   mph: { main: '0_60', others: ['0_100', '0_30'] },
-  kmh: { main: { split: '0–100 km/h' }, others: [{ split: '0–200 km/h' }, { split: '0–50 km/h' }] },
+  kmh: { main: { split: KMH_HEADLINE }, others: [{ split: '0–200 km/h' }, { split: '0–50 km/h' }] },
 };
 
 function figure(label: string, value: string | null, unit = '', tone: Tone = 'text'): Figure {

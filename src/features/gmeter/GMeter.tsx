@@ -44,12 +44,13 @@ export function GMeter({ box, look, withNumbers }: Props): ReactElement {
   const { corners } = meter;
   return (
     <View role="group" aria-label="G-meter" testID="g-meter" style={[styles.placed, box]}>
+      <CalibrationRing size={box} meter={meter} />
       <MeterFace size={box} meter={meter} scale={scale} scheme={scheme} look={look} />
       {(notice === null || meter.hasWords) && <LivePeaks size={box} meter={meter} />}
       {notice === null ? (
         <MeterDot size={box} meter={meter} />
       ) : (
-        <MeterNotice size={box} meter={meter} notice={notice} />
+        <MeterNotice meter={meter} notice={notice} />
       )}
       {corners &&
         (['totalG', 'longG', 'latG'] as const).map((source) => (
@@ -78,33 +79,39 @@ function CornerNumber({ box, source }: { box: Box; source: ChannelName }): React
   return <Readout box={box} read={read} look="plain" name={source} />;
 }
 
-/** Why there is no dot, inside a ring that closes as calibration goes on. */
-function MeterNotice({ size, meter, notice }: PartProps & { notice: string }): ReactElement {
+/** The rim fills as calibration goes on. */
+function CalibrationRing({ size, meter }: PartProps): ReactElement | null {
+  const { scheme } = useGaugeSetup();
+  const progress = useLive((frame) =>
+    frame.calibration === 'calibrating' ? frame.calibrationProgress : null,
+  );
+  if (progress === null) return null;
+  return (
+    <Layer size={size}>
+      <Path
+        d={arcPath(meter.centre, meter.radius, 0, Math.min(progress, 0.999) * 360)}
+        fill="none"
+        stroke={scheme.accent}
+        strokeWidth={meter.dotSize / 2}
+      />
+    </Layer>
+  );
+}
+
+/** Why there is no dot. */
+function MeterNotice({ meter, notice }: { meter: MeterGeometry; notice: string }): ReactElement {
   const { scheme } = useGaugeSetup();
   const { centre, radius, labelSize } = meter;
-  const progress = useLive((frame) =>
-    frame.calibration === 'calibrating' ? frame.calibrationProgress : 0,
-  );
   const textSize = Math.max(labelSize, Math.round(radius / 8));
   const box = boxAround(centre, textWidthEm(` ${notice} `) * textSize, lineHeightOf(textSize));
   return (
-    <>
-      <Layer size={size}>
-        <Path
-          d={arcPath(centre, radius * 0.8, 0, Math.min(progress, 0.999) * 360)}
-          fill="none"
-          stroke={scheme.accent}
-          strokeWidth={radius / 16}
-        />
-      </Layer>
-      <GaugeText
-        size={textSize}
-        color={scheme.text}
-        style={[styles.placed, styles.notice, box, { backgroundColor: scheme.panel }]}
-      >
-        {notice}
-      </GaugeText>
-    </>
+    <GaugeText
+      size={textSize}
+      color={scheme.text}
+      style={[styles.placed, styles.notice, box, { backgroundColor: scheme.panel }]}
+    >
+      {notice}
+    </GaugeText>
   );
 }
 

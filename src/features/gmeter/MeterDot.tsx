@@ -1,6 +1,6 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reanimated';
 
 import type { LiveFrame } from '@/engine/frames';
 import type { FrameFeed } from '@/features/gauges/FrameFeed';
@@ -29,10 +29,11 @@ function trailPiece(feed: FrameFeed, meter: MeterGeometry, age: number): string 
   return linePath(frames.slice(Math.max(from, 0), to + 1).map((frame) => placeOf(meter, frame)));
 }
 
-/** The dot and its fading trail. */
+/** The dot and its fading trail, which reduced motion leaves out. */
 export function MeterDot({ size, meter }: { size: Size; meter: MeterGeometry }): ReactElement {
   const { scheme } = useGaugeSetup();
   const { dotSize } = meter;
+  const hasTrail = !useReducedMotion();
   const x = useGlide(useCallback((frame) => placeOf(meter, frame).x, [meter]));
   const y = useGlide(useCallback((frame) => placeOf(meter, frame).y, [meter]));
   const move = useAnimatedStyle(() => ({
@@ -49,16 +50,17 @@ export function MeterDot({ size, meter }: { size: Size; meter: MeterGeometry }):
   return (
     <>
       <Layer size={size}>
-        {pieces.map(({ opacity, draw }, age) => (
-          <LivePath
-            key={age}
-            draw={draw}
-            stroke={scheme.accent}
-            strokeOpacity={opacity}
-            strokeWidth={dotSize * (0.36 - 0.07 * age)}
-            strokeLinecap="round"
-          />
-        ))}
+        {hasTrail &&
+          pieces.map(({ opacity, draw }, age) => (
+            <LivePath
+              key={age}
+              draw={draw}
+              stroke={scheme.accent}
+              strokeOpacity={opacity}
+              strokeWidth={dotSize * (0.36 - 0.07 * age)}
+              strokeLinecap="round"
+            />
+          ))}
       </Layer>
       <Animated.View
         testID="g-dot"

@@ -10,8 +10,8 @@ const FACTS = {
   mode: 'drag',
   entrySpeed: '160 km/h',
   locationBlocked: false,
-  gpsFailed: false,
-  saveFailed: false,
+  sourceError: null,
+  saveError: null,
   openingFile: false,
   timesHidden: false,
 };
@@ -22,7 +22,7 @@ const lapping = (lap) => ({ phase: 'recording', lap });
 
 const CASES = [
   [{}, {}, 'Waiting for GPS', /sky/],
-  [{}, { gpsFailed: true }, 'Waiting for GPS', /no position/],
+  [{}, { sourceError: 'Location is off.' }, 'Waiting for GPS', /is off/],
   [{}, { locationBlocked: true }, 'Not timing', /demo/],
   [{}, { locationBlocked: true, openingFile: true }, 'Opening recording', /file/],
   [{ phase: 'idle' }, {}, 'Idle', /Stand still/],
@@ -38,7 +38,7 @@ const CASES = [
   [lapping({ gapMs: null }), { mode: 'lap' }, 'Recording', /lap to beat/],
   [lapping({ gapMs: 0 }), { mode: 'lap' }, 'Recording', /best lap/],
   [{ phase: 'recording', invalidReason: 'fix_gap' }, {}, 'Inaccurate', /dropped out/],
-  [{ phase: 'recording' }, { saveFailed: true }, 'Not saving', /Timing goes on/],
+  [{ phase: 'recording' }, { saveError: 'Storage is full.' }, 'Not saving', /full. Timing goes on/],
 ];
 
 test.each(CASES)('%j with %j reads %s', (frame, facts, title, detail) => {

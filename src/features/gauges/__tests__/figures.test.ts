@@ -155,3 +155,15 @@ test('the feed keeps a bounded history, and starts again with a new source', () 
   feed.push(null);
   expect(feed.latest()).toBe(NO_SIGNAL_FRAME);
 });
+
+test('hidden gauges hear of no frames, and catch up with the whole history', () => {
+  const feed = new FrameFeed();
+  const listener = jest.fn();
+  feed.subscribe(listener);
+  feed.setOnShow(false);
+  [1, 2, 3].forEach((timeS) => feed.push(frameWith({ timeS })));
+  expect(listener).not.toHaveBeenCalled();
+  feed.setOnShow(true);
+  expect(listener).toHaveBeenCalledTimes(1);
+  expect(feed.history()).toHaveLength(3);
+});
