@@ -1,8 +1,10 @@
 import { test as base, expect, type Page } from '@playwright/test';
 
+import { tap } from '../../tools/web/actions';
 import { storageEntriesFor, type StoredUser } from '../../tools/web/storedUser';
 
-export { expect };
+export { expect, tap };
+export { goBack, openRecording, openTab } from '../../tools/web/actions';
 
 /** Every test fails on a page error, a console error or a request beyond the test's own server. */
 export const test = base.extend<{ problems: string[] }>({
@@ -32,14 +34,6 @@ export const test = base.extend<{ problems: string[] }>({
 /** Screens below the top one stay in the page, so text is looked for among what can be seen. */
 export const visibleText = (page: Page, text: string | RegExp) =>
   page.getByText(text).filter({ visible: true });
-
-export const tap = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name }).click();
-
-export const openTab = (page: Page, name: 'Cockpit' | 'History' | 'Garage') =>
-  page.getByRole('tab', { name }).click();
-
-export const goBack = (page: Page) => tap(page, 'Go back');
 
 /** The first launch, by hand, to the cockpit. */
 export async function completeOnboarding(page: Page, vehicleName?: string) {
@@ -72,13 +66,4 @@ export async function buyPro(page: Page) {
   await page.getByRole('radio', { name: 'Lifetime' }).click();
   await tap(page, 'Buy lifetime plan');
   await expect(page.getByTestId('paywall')).toBeHidden();
-}
-
-/** From the cockpit. The slip of its last drive then opens. */
-export async function openRecording(page: Page, csv: string) {
-  await tap(page, 'More');
-  const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'Open recording');
-  const file = { name: 'drive.csv', mimeType: 'text/csv', buffer: Buffer.from(csv) };
-  await (await chooser).setFiles(file);
 }

@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     borderRadius: radii.control,
   },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

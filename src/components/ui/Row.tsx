@@ -140,5 +140,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.control,
   },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
 });
