@@ -147,3 +147,13 @@ it('closes an old drive’s open slip when Pro ends', async () => {
   expect(screen.getByText('This drive needs Pro')).toBeVisible();
   expect(screen.queryByTestId('slip')).toBeNull();
 });
+
+it('comes back from a purchase to the same screen, unlocked', async () => {
+  await launchApp();
+  await drive(shortRuns().readings);
+  await press('Share image');
+  fireEvent.press(screen.getAllByRole('radio')[1]);
+  await buyPro();
+  fireEvent.press(screen.getAllByRole('radio')[1]);
+  expect(screen.getAllByRole('radio')[1]).toBeChecked();
+});

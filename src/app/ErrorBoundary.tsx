@@ -7,7 +7,7 @@ interface State {
   failure: { error: unknown } | null;
 }
 
-/** Catches a screen that fails to draw. The recorder lives outside React, so timing goes on. */
+/** Catches a screen that fails to draw. A drive in progress is ended and saved. */
 export class ErrorBoundary extends Component<{ children: ReactNode }, State> {
   override state: State = { failure: null };
 

@@ -25,8 +25,8 @@ function routesToKeep({ routes }: NavigationState): NavigationState['routes'] {
 /** Leaves the routes to keep, with at most one slip on top. */
 function show(navigation: Navigation, slipDriveId?: string): void {
   // Closing the app ends the drive after the screens have gone.
-  if (!navigation.isReady()) return;
-  const state = navigation.getRootState();
+  const state = navigation.isReady() && navigation.getRootState();
+  if (!state) return;
   const kept = routesToKeep(state);
   if (kept.length === 0) return;
   if (kept.length < state.routes.length) {

@@ -28,12 +28,13 @@ const createQueryClient = (): QueryClient =>
 
 export function createRuntime(billing: BillingService): Runtime {
   const store = createStore();
-  const data = createDataServices(createRecorderPolicy(store));
+  const persistor = persistStore(store);
+  const data = createDataServices(createRecorderPolicy(store, persistor));
   store.subscribe(() => {
     const { mode, rollout, entrySpeedMps, sensitivity, vehicleId } = selectSettings(
       store.getState(),
     );
     data.recorder.configure({ mode, rollout, entrySpeedMps, sensitivity, vehicleId });
   });
-  return { store, persistor: persistStore(store), queryClient: createQueryClient(), billing, data };
+  return { store, persistor, queryClient: createQueryClient(), billing, data };
 }

@@ -41,7 +41,7 @@ function persisted<State extends object>(
 
 export function createStore(): AppStore {
   const onWriteFailed = (): void => void store.dispatch(writeFailed());
-  const store: AppStore = configureStore({
+  const store: AppStore = configureStore<RootState>({
     reducer: {
       settings: persisted(settingsSlice, settingsSchema, onWriteFailed),
       entitlement: persisted(entitlementSlice, entitlementSchema, onWriteFailed),

@@ -13,17 +13,13 @@ interface Props {
 }
 
 /** Keeps a locked drive closed, whichever link led to it. */
-export function DriveGate(props: Props): ReactNode {
-  return usePlan().isPro ? props.children : <FreeDriveGate {...props} />;
-}
-
-function FreeDriveGate({ driveId, children }: Props): ReactNode {
+export function DriveGate({ driveId, children }: Props): ReactNode {
   const navigation = useNavigation();
   const plan = usePlan();
   const openPaywall = useOpenPaywall();
   const { data: drives = [], isPending } = useDriveList();
 
-  if (isPending) return <LoadingView />;
+  if (isPending && !plan.isPro) return <LoadingView />;
   // A drive that is not listed yet is the newest of all.
   if (plan.allowsDrive(drives.findIndex(({ id }) => id === driveId))) return children;
   return (
