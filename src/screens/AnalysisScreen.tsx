@@ -4,13 +4,12 @@ import { QueryView, Screen } from '@/components/ui';
 import { AnalysisContent } from '@/features/analysis/AnalysisContent';
 import { vehicleLabel } from '@/features/slip/driveWords';
 import { MissingDrive } from '@/features/slip/MissingDrive';
-import { useShownDrive } from '@/features/slip/useShownDrive';
 import { formatDateTime } from '@/helpers/formatTime';
-import { useDriveTrace } from '@/hooks/useDrives';
+import { useDrive, useDriveTrace } from '@/hooks/useDrives';
 import type { StackProps } from '@/navigation/routes';
 
 export function AnalysisScreen({ navigation, route }: StackProps<'Analysis'>): ReactElement {
-  const driveQuery = useShownDrive(route.params.driveId);
+  const driveQuery = useDrive(route.params.driveId);
   const traceQuery = useDriveTrace(route.params.driveId);
   const [lapIndex, setLapIndex] = useState(route.params.lapIndex);
   const { data } = driveQuery;

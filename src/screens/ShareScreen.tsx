@@ -6,13 +6,13 @@ import { Button, Notice, QueryView, Screen } from '@/components/ui';
 import { SharePreview } from '@/features/sharing/SharePreview';
 import { exportTitle } from '@/features/slip/driveWords';
 import { MissingDrive } from '@/features/slip/MissingDrive';
-import { useShownDrive } from '@/features/slip/useShownDrive';
+import { useDrive } from '@/hooks/useDrives';
 import { useShareImage } from '@/hooks/useExports';
 import { messageOf } from '@/lib/errors';
 import type { StackProps } from '@/navigation/routes';
 
 export function ShareScreen({ navigation, route }: StackProps<'Share'>): ReactElement {
-  const query = useShownDrive(route.params.driveId);
+  const query = useDrive(route.params.driveId);
   const drive = query.data;
   const image = useRef<View>(null);
   const { mutate, isPending, error } = useShareImage();

@@ -5,14 +5,14 @@ import { Button, IconButton, QueryView, Screen } from '@/components/ui';
 import { useDriveDeletion } from '@/features/history/useDriveDeletion';
 import { MissingDrive } from '@/features/slip/MissingDrive';
 import { SlipContent } from '@/features/slip/SlipContent';
-import { useShownDrive } from '@/features/slip/useShownDrive';
 import { formatDateTime } from '@/helpers/formatTime';
+import { useDrive } from '@/hooks/useDrives';
 import type { StackProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
 
 export function SlipScreen({ navigation, route }: StackProps<'Slip'>): ReactElement {
   const { driveId } = route.params;
-  const query = useShownDrive(driveId);
+  const query = useDrive(driveId);
   const drive = query.data;
   const deletion = useDriveDeletion(navigation.goBack);
 

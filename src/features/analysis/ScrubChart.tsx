@@ -100,5 +100,6 @@ const styles = StyleSheet.create({
     width: CHART.cursorWidth,
     backgroundColor: colors.text,
     pointerEvents: 'none',
+    backfaceVisibility: 'hidden',
   },
 });

@@ -14,7 +14,7 @@ export interface Stretch {
   startMs: number;
 }
 
-const wholeDrive = (samples: DriveSample[]): Stretch => ({
+export const wholeDrive = (samples: DriveSample[]): Stretch => ({
   axis: 'time',
   samples,
   positions: samples.map((sample) => sample.tMs / 1000),

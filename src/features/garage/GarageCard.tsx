@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryView, Row, RowGroup, Text, type IconName } from '@/components/ui';
 import { ResultRow } from '@/features/slip/ResultRow';
-import { usePlan } from '@/hooks/usePlan';
 import { useSetting } from '@/hooks/useSettings';
 import { useVehicleBests } from '@/hooks/useVehicles';
 import type { Vehicle, VehicleBests, VehicleType } from '@/lib/model';
@@ -25,8 +24,7 @@ const describeVehicle = ({ type, weightKg, isDemo }: Vehicle): string =>
     : [VEHICLE_TYPE_NAMES[type], weightKg && `${weightKg} kg`].filter(Boolean).join(' · ');
 
 function Bests({ bests }: { bests: VehicleBests }): ReactElement | ReactElement[] {
-  const { isPro } = usePlan();
-  const lines = bestLines(isPro ? bests : { ...bests, laps: [] }, useSetting('units'));
+  const lines = bestLines(bests, useSetting('units'));
   if (lines.length === 0) {
     return (
       <Text variant="detail" tone="secondary">

@@ -1,10 +1,10 @@
 import { MEASUREMENT_KINDS } from '@/engine/results';
 import { rolloutLabel } from '@/features/slip/driveWords';
-import { KMH_MARKS, measurementLine } from '@/features/slip/measurementLine';
+import { measurementLine } from '@/features/slip/measurementLine';
 import type { ResultLine } from '@/features/slip/ResultLine';
 import { formatLapTime, formatRunTime } from '@/helpers/formatTime';
 import type { Units } from '@/helpers/formatUnits';
-import type { VehicleBests } from '@/lib/model';
+import { KMH_MARKS, type VehicleBests } from '@/lib/model';
 
 const withRollout = (line: ResultLine, rollout: boolean): ResultLine =>
   rollout

@@ -5,7 +5,6 @@ import { IconButton, ProBadge, Text } from '@/components/ui';
 import { DriveBadges } from '@/features/slip/DriveBadges';
 import { DRIVE_TITLES, vehicleLabel } from '@/features/slip/driveWords';
 import { formatDateTime } from '@/helpers/formatTime';
-import { usePlan } from '@/hooks/usePlan';
 import { useSetting } from '@/hooks/useSettings';
 import type { DriveListItem } from '@/lib/model';
 import { colors, radii, sizes, spacing, statusColors } from '@/theme';
@@ -26,11 +25,10 @@ interface Props {
 
 export const HistoryRow = memo(function HistoryRow(props: Props): ReactElement {
   const { drive, locked, editing, onOpen, onDelete } = props;
-  const { isPro } = usePlan();
   const units = useSetting('units');
   const { label, value } = locked
     ? { label: DRIVE_TITLES[drive.mode], value: null }
-    : historyLine(drive, units, isPro);
+    : historyLine(drive, units);
   const when = formatDateTime(drive.startedAt);
   const askToDelete = (): void => onDelete(drive.id);
 

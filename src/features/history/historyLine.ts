@@ -1,13 +1,13 @@
 import { DRIVE_TITLES } from '@/features/slip/driveWords';
-import { KMH_HEADLINE, measurementLine } from '@/features/slip/measurementLine';
+import { measurementLine } from '@/features/slip/measurementLine';
 import type { ResultLine } from '@/features/slip/ResultLine';
 import { formatLapTime, formatRunTime } from '@/helpers/formatTime';
 import { formatSpeed, type Units } from '@/helpers/formatUnits';
 import { formatCount } from '@/helpers/formatWords';
-import type { DriveListItem } from '@/lib/model';
+import { KMH_HEADLINE, type DriveListItem } from '@/lib/model';
 
 /** The one result that stands for a drive in the list. */
-export function historyLine(drive: DriveListItem, units: Units, showsLaps: boolean): ResultLine {
+export function historyLine(drive: DriveListItem, units: Units): ResultLine {
   const { headline, zeroTo100KmhMs, bestLapMs, lapCount, trackName, mode } = drive;
   if (units.speed === 'kmh' && zeroTo100KmhMs !== null) {
     return { label: KMH_HEADLINE, value: formatRunTime(zeroTo100KmhMs) };
@@ -21,7 +21,7 @@ export function historyLine(drive: DriveListItem, units: Units, showsLaps: boole
       value,
     };
   }
-  if (showsLaps && bestLapMs !== null) {
+  if (bestLapMs !== null) {
     return {
       label: `${formatCount(lapCount, 'lap')}${trackName === null ? '' : ` · ${trackName}`}`,
       value: formatLapTime(bestLapMs),

@@ -2,11 +2,11 @@ import type { MeasurementKind, Split } from '@/engine/results';
 import { formatLapTime, formatRunTime, formatTimeBand } from '@/helpers/formatTime';
 import { formatG, formatLean, SPEED_UNIT_NAMES, type Units } from '@/helpers/formatUnits';
 import { formatCount } from '@/helpers/formatWords';
-import type { DriveDetail, VehicleBests } from '@/lib/model';
+import { KMH_HEADLINE, KMH_MARKS, type DriveDetail, type VehicleBests } from '@/lib/model';
 
 import { compareMeasurement, compareTime } from './compareWithBests';
 import { leanLines, overviewLines, peakGLines, topSpeedLine } from './driveFigures';
-import { KMH_HEADLINE, KMH_MARKS, measurementLine } from './measurementLine';
+import { measurementLine } from './measurementLine';
 import type { ResultLine, ResultSection } from './ResultLine';
 
 export interface Slip {

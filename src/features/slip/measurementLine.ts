@@ -5,10 +5,6 @@ import { MEASUREMENT_NAMES } from '@/helpers/formatWords';
 
 import type { ResultLine } from './ResultLine';
 
-/** The splits that stand in for the mph marks when speeds are shown in km/h. */
-export const KMH_HEADLINE = '0–100 km/h';
-export const KMH_MARKS = ['0–50 km/h', KMH_HEADLINE, '100–200 km/h', '0–200 km/h'];
-
 type Values = Pick<Measurement, 'kind' | 'timeMs' | 'distanceM' | 'entrySpeedMps'> &
   Partial<Pick<Measurement, 'trapSpeedMps' | 'timeBandMs' | 'distanceBandM'>>;
 

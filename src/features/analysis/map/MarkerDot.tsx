@@ -32,5 +32,7 @@ const styles = StyleSheet.create({
     left: -MAP.marker / 2,
     top: -MAP.marker / 2,
     pointerEvents: 'none',
+    // Gives the dot its own layer in a browser, so that moving it doesn't repaint the curve below.
+    backfaceVisibility: 'hidden',
   },
 });
