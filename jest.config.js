@@ -25,7 +25,7 @@ const engine = {
   testMatch: PURE_FOLDERS.map((folder) => `<rootDir>/${folder}/**/*.test.ts`),
   moduleNameMapper: alias,
   transform: {
-    '\\.m?[jt]s$': [
+    '\\.(m?js|tsx?)$': [
       'babel-jest',
       {
         configFile: false,
@@ -67,5 +67,6 @@ module.exports = {
   // With an empty cache, the first render compiles much of React Native.
   testTimeout: 120_000,
   collectCoverageFrom: ['src/**/*.{ts,tsx}', '!**/__tests__/**', '!**/*.web.*', '!**/*.d.ts'],
+  coverageThreshold: { global: { statements: 93, branches: 86, functions: 92, lines: 94 } },
   coverageReporters: ['text-summary', 'html'],
 };
