@@ -67,6 +67,10 @@ export class GapTracker {
       this.passedAt(knot, knot.timeS - shiftS - (expectedS ?? this.gapS)) ??
       this.search(knot, best);
     if (passedS === null) return;
+    if (passedS > best.endS + GAP.overrunS) {
+      this.measuredS = -Infinity;
+      return;
+    }
     const gapS = knot.timeS - shiftS - passedS;
     const isSurprise = expectedS !== null && Math.abs(gapS - expectedS) > GAP.maxSurpriseS;
     const isDoubted = isSurprise && !this.wasSurprised && knot.velocityErrorMps > GAP.uncheckedMps;

@@ -43,11 +43,10 @@ export class LapTimer {
   }
 
   private publish(): void {
-    const results = this.venue?.results;
+    const results = this.venue?.results ?? this.results;
     if (
-      !results ||
-      (results.course === null && this.results.course === null) ||
-      results === this.results
+      results.course === this.results.course &&
+      (!results.course || results.laps === this.results.laps)
     )
       return;
     this.results = results;

@@ -127,8 +127,12 @@ export const COURSE = {
   maxFound: 4,
   /** Loops driven slower than this count for less, as a paddock's are. */
   racingMps: 12,
-  /** A loop with a stop or a dropout in it counts for this share. */
-  doubtfulShare: 0.25,
+  /** A finding loop that is in doubt counts for this share of a lap, so one clean lap outweighs it. */
+  doubtfulShare: 0.5,
+  /** A pit exit, with its queue, joins the track within this share of a lap. */
+  pitExitShare: 0.35,
+  /** A pit lane is driven at less than this share of the speed on the track beside it. */
+  pitPaceShare: 0.7,
   /** A course takes over when it leads by this share of a lap, so that ties don't flicker. */
   takeoverShare: 0.2,
   /** A saved course's head start in laps, which outweighs the loop that finds a new one. */
@@ -186,6 +190,8 @@ export const GAP = {
   uncheckedMps: 1,
   /** No driver gains or loses this much more than foreseen in one fix, so it waits for the next. */
   maxSurpriseS: 0.25,
+  /** A lap this far past the best lap's end has bypassed the line, and has no gap. */
+  overrunS: 5,
   /** With no fix for this long the gap is withdrawn. */
   staleS: 10,
   /** The overlay starts the next lap ahead of the fixes, and takes it back after this long. */

@@ -66,7 +66,7 @@ describe.each(['circuit', 'kart'] as const)('counting laps of a %s', (kind) => {
   it('makes one labelled lap of a pit stop that bypasses the line, and keeps the numbers true', () => {
     const incidents: Incident[] = [{ kind: 'pitStop', atLap: 2, forS: 20 }];
     const pitLaneRightM = 3 * course.pitLaneRightM;
-    const { laps } = drive({
+    const { laps, live } = drive({
       course: { ...course, pitLaneRightM },
       incidents,
       startLap: -45 * metre,
@@ -75,6 +75,7 @@ describe.each(['circuit', 'kart'] as const)('counting laps of a %s', (kind) => {
       { index: 2, flaw: 'pit_stop', valid: false, isBest: false },
       { index: 4, flaw: null, isBest: true },
     ]);
+    expect(live.find((frame) => frame.timeS > laps[1].startS + 5)?.lap?.index).toBe(4);
   });
 
   it('labels only the lap with the pit stop when the line is elsewhere', () => {

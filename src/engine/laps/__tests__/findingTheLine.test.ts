@@ -1,4 +1,5 @@
 import { LocalPlane } from '@/engine/math/LocalPlane';
+import type { Fix } from '@/engine/readings';
 import { replay } from '@/engine/replay';
 import {
   brake,
@@ -8,11 +9,13 @@ import {
   openRoad,
   repeat,
   simulate,
+  simulateLaps,
   turn,
   wait,
 } from '@/simulator';
 import { Loop } from '@/simulator/courses/Loop';
 
+import { LapTimer } from '../LapTimer';
 import { CLEAN, courseOf, drive, expectLaps, GPS_ONLY, placeOf, SEED } from './drives';
 
 describe('finding the start line', () => {
@@ -82,6 +85,48 @@ describe('finding the start line', () => {
     });
     expect(result.flaws.slice(-2)).toEqual([null, null]);
     expect(placeOf(result.course.sfLine, course).offM).toBeLessThan(6);
+  });
+
+  it('loses no lap or gap to a pit exit that swings away from the track', () => {
+    const result = drive({
+      start: 'pitLane',
+      incidents: [{ kind: 'wide', atLap: 0.15, rightM: 3 * courseOf('circuit').pitLaneRightM }],
+    });
+    expectLaps(result, CLEAN);
+    expect(result.gaplessFrames).toBeLessThanOrEqual(1);
+  });
+
+  it('shows the first timed lap after a wait at the pit exit', () => {
+    const { laps, live } = drive({
+      start: 'pitLane',
+      incidents: [{ kind: 'stop', atLap: 0.06, steps: [wait(10)] }],
+    });
+    expect(live.find((frame) => frame.timeS > laps[0].startS + 10)?.lap?.index).toBe(2);
+  });
+
+  it('labels a short cut on the first timed lap', () => {
+    expectLaps(drive({ incidents: [{ kind: 'shortCut', atLap: 1.3, toLap: 1.55 }] }), [
+      'short_cut',
+      null,
+      null,
+    ]);
+  });
+
+  it('learns the full course when the lap that found it took a short cut', () => {
+    expectLaps(drive({ incidents: [{ kind: 'shortCut', atLap: 0.3, toLap: 0.55 }] }), CLEAN);
+  });
+
+  it('finds a course at the end of a long drive to it', () => {
+    const { readings } = simulateLaps({
+      seed: SEED,
+      course: courseOf('kart'),
+      laps: 3.4,
+      sensors: GPS_ONLY,
+    });
+    const timer = new LapTimer([], () => {});
+    timer.addFix({ ...(readings[0] as Fix), timeS: -3600, lat: (readings[0] as Fix).lat - 2 });
+    for (const fix of readings as Fix[]) timer.addFix(fix);
+    expect(timer.finish().laps.map((lap) => lap.valid)).toEqual([true, true]);
   });
 
   it('loses no lap to a dropout in the lap that finds it', () => {

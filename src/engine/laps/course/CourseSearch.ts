@@ -4,7 +4,7 @@ import type { Path } from '../path/Path';
 import { COURSE, LAPS } from '../tuning';
 import type { Course } from '../types';
 import { LapCounter } from './LapCounter';
-import { layoutAlong, layoutFrom, positionOf, type Layout } from './Layout';
+import { beginsInPits, layoutAlong, layoutFrom, positionOf, type Layout } from './Layout';
 import { LoopFinder, type Loop } from './LoopFinder';
 import { Trail, type TrailPoint } from './Trail';
 
@@ -25,6 +25,24 @@ function evidenceFor({ counter, known, lapWeight, findingLaps }: Candidate): num
   if (!known) return lapWeight * (cleanLaps + findingLaps);
   if (cleanLaps > 0) return lapWeight * (cleanLaps + COURSE.knownBonusLaps);
   return laps.length > 0 ? Number.MIN_VALUE : 0;
+}
+
+const firstCrossingOf = ({ counter }: Candidate): number => counter.laps[0].crossings[0].trailIndex;
+
+/** Whether `loop` is another version of an unconfirmed course. It then keeps that line and its laps. */
+function isDraftOf(candidate: Candidate, { first, last }: Loop, lengthM: number): boolean {
+  const { known, counter } = candidate;
+  if (known || counter.cleanLaps > 0) return false;
+  const isAlike = Math.abs(lengthM / counter.layout.outline.lengthM - 1) < COURSE.sameLengthShare;
+  return isAlike && firstCrossingOf(candidate) > first && firstCrossingOf(candidate) < last;
+}
+
+/** Where two laps differ only a third can say which is right, unless the first left by a pit exit. */
+function worthOfRevision(draft: Candidate, { first, last }: Loop): number {
+  const differsEarly = last - firstCrossingOf(draft) < COURSE.pitExitShare * (last - first);
+  return differsEarly && beginsInPits(draft.counter.layout.outline.points)
+    ? COURSE.doubtfulShare
+    : 0;
 }
 
 /**
@@ -81,34 +99,33 @@ export class CourseSearch {
     const { points } = this.trail;
     const [from, to] = [points[loop.first], points[loop.last]];
     const lengthM = to.distanceM - from.distanceM;
-    const inside = points.slice(loop.first + 1);
-    const inheritedStart = this.inheritedStart(loop, lengthM);
-    const start = inheritedStart ?? loop.last;
+    const draft = this.candidates.find((candidate) => isDraftOf(candidate, loop, lengthM));
+    const start = draft ? firstCrossingOf(draft) : loop.last;
 
     const counter = new LapCounter(this.layoutOf(loop, start), this.trail, true);
     counter.startAt(start);
     counter.follower.followedSinceM = from.distanceM;
     for (let i = start + 1; i < points.length; i++) counter.advance(i);
 
-    // A loop with a stop in it may be a drag strip and its return road. A clean lap will tell.
-    const isUnproven = inheritedStart !== null || inside.some((point) => point.followsStop);
-    const findingLaps = isUnproven
-      ? 0
-      : inside.some((point) => point.isBlind)
-        ? COURSE.doubtfulShare
-        : 1;
     const pace = Math.min(1, lengthM / (to.timeS - from.timeS) / COURSE.racingMps);
+    const findingLaps = Math.min(
+      this.worthOf(loop, counter),
+      draft ? worthOfRevision(draft, loop) : 1,
+    );
     this.makeRoom();
     this.candidates.push({ counter, known: null, lapWeight: lengthM * pace, findingLaps });
   }
 
-  /** A better version of a course that no lap has confirmed keeps its line, and so its laps. */
-  private inheritedStart({ first, last }: Loop, lengthM: number): number | null {
-    if (!this.leader || this.leader.known || this.leader.counter.cleanLaps > 0) return null;
-    const { laps, layout } = this.leader.counter;
-    const { trailIndex } = laps[0].crossings[0];
-    const isAlike = Math.abs(lengthM / layout.outline.lengthM - 1) < COURSE.sameLengthShare;
-    return isAlike && trailIndex > first && trailIndex < last ? trailIndex : null;
+  private worthOf({ first, last }: Loop, { layout }: LapCounter): number {
+    const { points } = this.trail;
+    const isFromPits =
+      beginsInPits(layout.outline.points) &&
+      points[first].speedMps < COURSE.pitPaceShare * points[last].speedMps;
+    const pitExit = isFromPits ? COURSE.pitExitShare * (last - first) : 0;
+    const inside = points.slice(first + 1);
+    // A loop with a stop in it may be a drag strip and its return road. A clean lap will tell.
+    if (inside.some((point, i) => point.followsStop && i >= pitExit)) return 0;
+    return inside.some((point) => point.isBlind) ? COURSE.doubtfulShare : 1;
   }
 
   private layoutOf({ first, last }: Loop, start: number): Layout {

@@ -1,9 +1,9 @@
 import { clamp, lerp } from '../../math/scalar';
-import { crossingShare, rightOf, type Pose } from '../geometry';
+import { crossingShare, type Pose } from '../geometry';
 import { COURSE, LAPS } from '../tuning';
 
 import { Follower } from './Follower';
-import { redrawn, SECTOR_COUNT, type Layout } from './Layout';
+import { beginsInPits, redrawn, SECTOR_COUNT, type Layout } from './Layout';
 import type { Trail } from './Trail';
 
 const HALF_WIDTH_M = COURSE.lineWidthM / 2;
@@ -192,8 +192,8 @@ export class LapCounter {
     const { follower, trail } = this;
     const [start, end] = this.laps.slice(-2).map((lap) => lap.crossings[0].trailIndex);
     const points = trail.revised(start, end);
-    const leftFromPits = Math.abs(rightOf(points[points.length - 1], points[0])) > LAPS.besideM;
-    if (leftFromPits || points.some(({ isBlind }) => isBlind)) return;
+
+    if (beginsInPits(points) || points.some(({ isBlind }) => isBlind)) return;
     this.isDraft = false;
     this.layout = redrawn(this.layout, points);
     this.circuitsBeforeRestart = this.laps[this.laps.length - 1].number;

@@ -26,6 +26,10 @@ function layoutOf(outline: Outline, lines: Pose[]): Layout {
   return { outline, lines, lineProgressM };
 }
 
+/** Whether a lap began beside the track that it ended on. */
+export const beginsInPits = (points: readonly Pose[]): boolean =>
+  Math.abs(rightOf(points[points.length - 1], points[0])) > LAPS.besideM;
+
 /** `points` run from the start line round to it again. */
 export function layoutAlong(points: readonly Pose[], startLine: Pose): Layout {
   const outline = new Outline(points);

@@ -33,7 +33,8 @@ export class LoopFinder {
     const first = point.isBlind ? NONE : this.previousPass(point);
     const isSameRoad = first !== NONE && distanceBetween(points[first], point) < COURSE.sameRoadM;
     this.repeated.push(isSameRoad ? first : NONE);
-    if (first === NONE) {
+    // A dropout, or a forgotten stretch, can't begin a lap.
+    if (first === NONE || points[this.overlap[0]?.first]?.isBlind) {
       this.overlap.length = 0;
       return null;
     }
@@ -48,8 +49,6 @@ export class LoopFinder {
   }
 
   isSingleLap({ first, last }: Loop): boolean {
-    if (this.points[last].distanceM - this.points[first].distanceM > COURSE.maxLengthM)
-      return false;
     let repeats = 0;
     for (let i = first; i <= last; i++) if (this.repeated[i] >= first) repeats++;
     return repeats <= COURSE.maxRepeatShare * (last - first);

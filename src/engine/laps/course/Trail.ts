@@ -12,11 +12,25 @@ export interface TrailPoint extends PathPoint {
 /** The longest step along the path, so that no stop falls between two. */
 const MAX_STEP_S = 0.5;
 
+/** Takes the place of points too far back to be part of any lap, so that indexes stay valid. */
+const FORGOTTEN: TrailPoint = {
+  timeS: 0,
+  eastM: 1e9,
+  northM: 1e9,
+  towardEast: 0,
+  towardNorth: 1,
+  speedMps: 0,
+  isBlind: true,
+  distanceM: -Infinity,
+  followsStop: false,
+};
+
 /** The path as evenly spaced points, which is the form that finding and following a course need. */
 export class Trail {
   readonly points: TrailPoint[] = [];
   private cursorS: number | null = null;
   private hasStopped = false;
+  private forgottenCount = 0;
 
   constructor(private readonly path: Path) {}
 
@@ -38,6 +52,9 @@ export class Trail {
       added.followsStop = this.hasStopped;
       this.hasStopped = false;
       this.points.push(added);
+      while (added.distanceM - this.points[this.forgottenCount].distanceM > COURSE.maxLengthM) {
+        this.points[this.forgottenCount++] = FORGOTTEN;
+      }
       return added;
     }
     return null;

@@ -1,15 +1,10 @@
+import { stretchAt } from '../../math/series';
 import { ODOMETRY } from '../tuning';
 
 /** The index of the last of the ascending `times` that is not after `timeS`, or 0. */
 export function indexAt(times: readonly number[], timeS: number): number {
-  let low = 0;
-  let high = times.length - 1;
-  while (low < high) {
-    const middle = (low + high + 1) >> 1;
-    if (times[middle] <= timeS) low = middle;
-    else high = middle - 1;
-  }
-  return low;
+  const last = times.length - 1;
+  return timeS >= times[last] ? last : stretchAt(times, timeS);
 }
 
 /** Recent samples of one quantity, with a smooth curve through them and that curve's error. */
