@@ -25,7 +25,7 @@ const engine = {
   testMatch: PURE_FOLDERS.map((folder) => `<rootDir>/${folder}/**/*.test.ts`),
   moduleNameMapper: alias,
   transform: {
-    '\\.(m?js|tsx?)$': [
+    '\\.m?[jt]s$': [
       'babel-jest',
       {
         configFile: false,
@@ -35,6 +35,7 @@ const engine = {
     ],
   },
   transformIgnorePatterns: [allPackagesBut(ES_MODULE_PACKAGES)],
+  coveragePathIgnorePatterns: ['/node_modules/', '\\.tsx$'],
   sandboxInjectedGlobals,
 };
 
