@@ -42,7 +42,8 @@ export const DESIGNS: readonly Design[] = [
     name: 'Arc',
     tall: column(
       [4, dial('speed', 'arc')],
-      [1.5, row(bar('longG', 'headed'), bar('totalG', 'headed'), [1.3, modeGauge])],
+      [1.5, row(bar('longG', 'headed'), bar('totalG', 'headed'))],
+      [1.6, modeGauge],
       [1.2, bareSlots],
     ),
     wide: row(
@@ -68,7 +69,8 @@ export const DESIGNS: readonly Design[] = [
     name: 'G-force',
     tall: column(
       [5, meter('radar')],
-      [2, row(row(speed, modeGauge), [0.8, column(...slots('line'))])],
+      [1.7, modeGauge],
+      [1.8, row(speed, column(...slots('line')))],
     ),
     wide: row(column(speed, modeGauge), [2.2, meter('radar')], column(...slots('plain'))),
   },
@@ -144,10 +146,7 @@ export const DESIGNS: readonly Design[] = [
   {
     id: 'telemetry',
     name: 'Telemetry',
-    tall: column(trace('speed'), trace('longG'), trace('latG'), [
-      0.7,
-      row(...slots('plain'), [1.2, modeGauge]),
-    ]),
+    tall: column(trace('speed'), trace('longG'), trace('latG'), modeGauge, [0.6, bareSlots]),
     wide: row(
       [2.4, column(trace('speed'), trace('longG'), trace('latG'))],
       column(...slots('plain')),
@@ -179,7 +178,8 @@ export const DESIGNS: readonly Design[] = [
     name: 'Cluster',
     tall: column(
       [2.8, dial('speed', 'sweep')],
-      [2.2, row(dial('longG', 'arc'), modeGauge, dial('latG', 'arc'))],
+      [2.2, row(dial('longG', 'arc'), dial('latG', 'arc'))],
+      [1.6, modeGauge],
       [1.1, tiles],
     ),
     wide: column(

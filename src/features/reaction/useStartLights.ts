@@ -15,10 +15,26 @@ export interface StartLights {
 
 const DARK = { ambers: 0, green: false };
 
+/** The engine sees first movement a little before it calls that a launch. */
+const MOVING_OFF_MS = 2000;
+
+/** The engine's phase, except that the idle moment between armed and recording counts as armed. */
+function useStagedPhase(): Phase {
+  const phase = useFrameValue((frame) => frame?.phase ?? 'waiting_for_gps');
+  const [staged, setStaged] = useState(phase);
+  if (phase !== staged && !(phase === 'idle' && staged === 'armed')) setStaged(phase);
+  useEffect(() => {
+    if (phase !== 'idle') return;
+    const timer = setTimeout(() => setStaged(phase), MOVING_OFF_MS);
+    return () => clearTimeout(timer);
+  }, [phase]);
+  return staged;
+}
+
 /** Runs the lights whenever the run is armed, and tells the engine when green is. */
 export function useStartLights(): StartLights {
   const recorder = useRecorder();
-  const phase = useFrameValue((frame) => frame?.phase ?? 'waiting_for_gps');
+  const phase = useStagedPhase();
   const [lit, setLit] = useState(DARK);
   const [attempt, setAttempt] = useState(0);
 

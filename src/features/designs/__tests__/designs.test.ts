@@ -5,9 +5,15 @@ import { designById, DESIGNS } from '../designs';
 import { layOut } from '../layout';
 
 const ROOMS = [
-  { width: 350, height: 480 },
+  { width: 320, height: 380 },
   { width: 600, height: 240 },
 ];
+const SMALLEST_ROOMS = [
+  { width: 296, height: 230 },
+  { width: 340, height: 140 },
+  { width: 456, height: 122 },
+];
+const inEveryMode = (rooms) => rooms.flatMap((room) => DRIVE_MODES.map((mode) => [room, mode]));
 const instrumentsOf = (design, room, mode) =>
   layOut(design, room, mode).map(({ instrument: { weight, ...instrument } }) => instrument);
 
@@ -17,9 +23,9 @@ test('there are sixteen, and the first is the default and the fallback', () => {
   expect(designById('unknown')).toBe(DESIGNS[0]);
 });
 
-test.each(ROOMS)('no two have the same instruments in %j', (room) => {
+test.each(inEveryMode(ROOMS))('no two have the same instruments in %j in %s', (room, mode) => {
   const sets = DESIGNS.map((design) =>
-    instrumentsOf(design, room, 'drag')
+    instrumentsOf(design, room, mode)
       .map((instrument) => JSON.stringify(instrument))
       .sort()
       .join(),
@@ -28,7 +34,7 @@ test.each(ROOMS)('no two have the same instruments in %j', (room) => {
 });
 
 describe.each(DESIGNS.map((design) => [design.name, design]))('%s', (_, design) => {
-  const everywhere = ROOMS.flatMap((room) => DRIVE_MODES.map((mode) => [room, mode]));
+  const everywhere = inEveryMode([...ROOMS, ...SMALLEST_ROOMS]);
 
   test('shows the speed and all that each mode needs', () => {
     for (const [room, mode] of everywhere) {
@@ -58,4 +64,11 @@ describe.each(DESIGNS.map((design) => [design.name, design]))('%s', (_, design) 
       }
     }
   });
+});
+
+test.each(inEveryMode(ROOMS))('an ordinary phone reduces no design in %j in %s', (room, mode) => {
+  const tablet = { width: room.width * 3, height: room.height * 3 };
+  for (const design of DESIGNS) {
+    expect(instrumentsOf(design, room, mode)).toEqual(instrumentsOf(design, tablet, mode));
+  }
 });
