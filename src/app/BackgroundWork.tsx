@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 
 import { useCompanions } from '@/hooks/useCompanions';
+import { useDriveList } from '@/hooks/useDrives';
 import { useForgetDeletedVehicle } from '@/hooks/useForgetDeletedVehicle';
 import { useObdLink } from '@/hooks/useObdLink';
 import { removeTemporaryExports } from '@/services/sharing/temporaryExports';
@@ -13,6 +14,8 @@ export function BackgroundWork({ runtime }: { runtime: Runtime }): null {
   useObdLink();
   useCompanions();
   useForgetDeletedVehicle();
+  // The first read of a large database is slow, so History and the slip find the list ready.
+  useDriveList();
   useEffect(() => {
     // Files that can't be removed now are tried again at the next launch.
     removeTemporaryExports().catch(() => {});

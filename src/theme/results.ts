@@ -13,7 +13,10 @@ export const SPEED_COLOURS = [
 
 export const MAP = {
   height: 240,
-  padding: 28,
+  /** On a short screen the map shrinks, so that the curve stays in sight below it. */
+  heightOfWindow: 0.29,
+  minHeight: 120,
+  padding: 20,
   routeWidth: 4,
   marker: 18,
   markerRing: 3,

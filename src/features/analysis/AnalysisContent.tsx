@@ -17,6 +17,7 @@ import { spacing } from '@/theme';
 
 import { Explorer } from './Explorer';
 import { RouteOnly } from './RouteOnly';
+import { steadyPositions } from './steadyPositions';
 import { stretchesOf } from './stretch';
 
 interface Props {
@@ -30,7 +31,8 @@ export function AnalysisContent({ drive, trace, lapIndex, onSelectLap }: Props):
   const units = useSetting('units');
   const vehicle = useVehicles().data?.find(({ id }) => id === drive.vehicleId);
   const lap = drive.laps.find(({ index }) => index === lapIndex);
-  const stretches = useMemo(() => stretchesOf(drive, trace.samples, lap), [drive, trace, lap]);
+  const samples = useMemo(() => steadyPositions(drive, trace.samples), [drive, trace]);
+  const stretches = useMemo(() => stretchesOf(drive, samples, lap), [drive, samples, lap]);
 
   const scroller = useRef<ScrollView>(null);
   const showLap = useCallback(

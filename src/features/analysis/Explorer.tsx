@@ -115,7 +115,7 @@ export function Explorer({ stretches }: Props): ReactElement {
       {has.lean && (
         <>
           <View style={styles.readout}>
-            <Text variant="heading" tabular testID="cursor-lean">
+            <Text variant="heading" tabular>
               {leanText}
             </Text>
             <Text tone="secondary">Lean</Text>

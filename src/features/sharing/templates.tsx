@@ -4,13 +4,15 @@ import { Divider, QueryView } from '@/components/ui';
 import { colouredRoute } from '@/features/analysis/map/colouredRoute';
 import { PlainMap } from '@/features/analysis/map/PlainMap';
 import { SpeedLegend } from '@/features/analysis/map/SpeedLegend';
+import { steadyPositions } from '@/features/analysis/steadyPositions';
 import { FigureGrid } from '@/features/slip/FigureGrid';
 import { HeadlineFigure } from '@/features/slip/HeadlineFigure';
 import type { ResultLine } from '@/features/slip/ResultLine';
 import { ResultRow } from '@/features/slip/ResultRow';
 import { useDriveTrace } from '@/hooks/useDrives';
 import { useSetting } from '@/hooks/useSettings';
-import type { Drive, RoutePoint } from '@/lib/model';
+import type { Drive, DriveTrace, RoutePoint } from '@/lib/model';
+import { MAP } from '@/theme/results';
 
 import { CardFrame } from './CardFrame';
 
@@ -45,12 +47,18 @@ function PosterTemplate(props: TemplateProps): ReactElement {
   );
 }
 
-function RoutePicture({ points }: { points: RoutePoint[] }): ReactElement {
+function RoutePicture({ drive, trace }: { drive: Drive; trace: DriveTrace }): ReactElement {
   const { speed } = useSetting('units');
-  const route = useMemo(() => colouredRoute(points), [points]);
+  const route = useMemo(
+    () =>
+      colouredRoute<RoutePoint>(
+        trace.samples.length > 0 ? steadyPositions(drive, trace.samples) : trace.route,
+      ),
+    [drive, trace],
+  );
   return (
     <>
-      <PlainMap route={route} />
+      <PlainMap route={route} height={MAP.height} />
       <SpeedLegend route={route} unit={speed} onPanel />
     </>
   );
@@ -62,7 +70,7 @@ function RouteTemplate(props: TemplateProps): ReactElement {
   return (
     <CardFrame drive={props.drive} onPanel>
       <QueryView query={trace}>
-        {({ route }) => route.length > 0 && <RoutePicture points={route} />}
+        {(loaded) => loaded.route.length > 0 && <RoutePicture drive={props.drive} trace={loaded} />}
       </QueryView>
       <FigureGrid lines={figures} columns={2} onPanel />
     </CardFrame>

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 
 import { aDrive, aLap, eastwardSamples } from '../../../../__integration__/support/storedDrives';
 import { chartLayout } from '../chartLayout';
+import { steadyPositions } from '../steadyPositions';
 import { indexAt, stretchEnd, stretchesOf } from '../stretch';
 import { thinCurve } from '../thinCurve';
 
@@ -66,4 +67,16 @@ describe('a lap over the best one', () => {
   test('is the whole drive when the lap’s samples are missing', () => {
     expect(stretchesOf(drive, samples.slice(0, 50), slow)).toMatchObject([{ axis: 'time' }]);
   });
+});
+
+test('a GPS-only route loses its once-a-second sawtooth, and a fused one is left alone', () => {
+  const straight = eastwardSamples(10, () => 20);
+  const jagged = straight.map((sample, i) => ({ ...sample, lat: 48 + ((i % 20) - 9.5) * 1e-6 }));
+  const steadied = steadyPositions(aDrive({ motionUse: 'none' }), jagged);
+
+  for (let i = 10; i < 190; i++) {
+    expect(steadied[i].lat).toBeCloseTo(48, 9);
+    expect(steadied[i].lon).toBeCloseTo(straight[i].lon, 4);
+  }
+  expect(steadyPositions(aDrive(), jagged)).toBe(jagged);
 });

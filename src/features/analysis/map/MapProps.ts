@@ -6,6 +6,10 @@ export interface MapProps {
   marker?: Position;
 }
 
-export interface PlatformMapProps extends MapProps {
+export interface SizedMapProps extends MapProps {
+  height: number;
+}
+
+export interface PlatformMapProps extends SizedMapProps {
   onTilesFailed: () => void;
 }

@@ -1,8 +1,10 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/ui';
+import { clamp } from '@/engine/math/scalar';
 import { colors, radii, spacing } from '@/theme';
+import { MAP } from '@/theme/results';
 
 import type { MapProps } from './MapProps';
 import { PlainMap } from './PlainMap';
@@ -10,12 +12,21 @@ import { hasPlatformMap, PlatformMap } from './PlatformMap';
 
 /** The platform's map where there is one and its tiles load, and otherwise the plain route. */
 export function MapView(props: MapProps): ReactElement {
+  const height = clamp(
+    useWindowDimensions().height * MAP.heightOfWindow,
+    MAP.minHeight,
+    MAP.height,
+  );
   const available = hasPlatformMap();
   const [plain, setPlain] = useState(!available);
   const fallBack = useCallback(() => setPlain(true), []);
   return (
     <View style={styles.frame}>
-      {plain ? <PlainMap {...props} /> : <PlatformMap {...props} onTilesFailed={fallBack} />}
+      {plain ? (
+        <PlainMap {...props} height={height} />
+      ) : (
+        <PlatformMap {...props} height={height} onTilesFailed={fallBack} />
+      )}
       {available && (
         <View style={styles.switch}>
           <IconButton

@@ -9,15 +9,15 @@ import { svgPath } from '../svgPath';
 import { useWidth } from '../useWidth';
 import { routeRuns } from './colouredRoute';
 import { fitRoute } from './fitRoute';
-import type { MapProps } from './MapProps';
+import type { SizedMapProps } from './MapProps';
 import { MarkerDot } from './MarkerDot';
 
 /** The route on whatever lies behind it. It needs no tiles. */
-export function PlainMap({ route, marker }: MapProps): ReactElement {
+export function PlainMap({ route, marker, height }: SizedMapProps): ReactElement {
   const [width, onLayout] = useWidth();
   const drawing = useMemo(() => {
     if (width === 0) return null;
-    const { padding, height } = MAP;
+    const { padding } = MAP;
     const box = {
       x: padding,
       y: padding,
@@ -41,14 +41,14 @@ export function PlainMap({ route, marker }: MapProps): ReactElement {
       </Svg>
     );
     return { project, picture };
-  }, [route, width]);
+  }, [route, width, height]);
 
   return (
     <View
       accessible
       role="img"
       aria-label="The route, coloured by speed"
-      style={{ height: MAP.height }}
+      style={{ height }}
       onLayout={onLayout}
       testID="plain-map"
     >

@@ -32,7 +32,12 @@ function regionAround(points: Position[]): Region {
   };
 }
 
-export function PlatformMap({ route, marker, onTilesFailed }: PlatformMapProps): ReactElement {
+export function PlatformMap({
+  route,
+  marker,
+  height,
+  onTilesFailed,
+}: PlatformMapProps): ReactElement {
   const [region] = useState(() => regionAround(route.points));
   const polylines = useMemo(
     () =>
@@ -59,7 +64,7 @@ export function PlatformMap({ route, marker, onTilesFailed }: PlatformMapProps):
   return (
     <NativeMap
       accessibilityLabel="The route, coloured by speed"
-      style={{ height: MAP.height }}
+      style={{ height }}
       initialRegion={region}
       userInterfaceStyle="light"
       rotateEnabled={false}

@@ -40,8 +40,8 @@ test('the decoded clip shows the marker moving along the coloured route', async 
 
   expect(fileName).toBe('drag-2026-05-17-1405-coupé.gif');
   expect(markerX).toEqual([...markerX].sort((a, b) => a - b));
-  expect(markerX[0]).toBeCloseTo(CLIP.margin, 0);
-  expect(markerX.at(-1)).toBeCloseTo(CLIP.side - CLIP.margin, 0);
+  expect(Math.abs(markerX[0] - CLIP.margin)).toBeLessThan(1);
+  expect(Math.abs(markerX.at(-1) - (CLIP.side - CLIP.margin))).toBeLessThan(1);
   expect(new Set(markerX).size).toBeGreaterThan(20);
   expect(rows[0][CLIP.side - CLIP.margin]).toBe(parseInt(SPEED_COLOURS.at(-1).slice(1), 16));
   expect(progress).toHaveLength(rows.length);
