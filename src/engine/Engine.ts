@@ -130,7 +130,7 @@ export class Engine {
     const progress = estimate ? this.tracker.step(estimate, armed) : NO_PROGRESS;
     if (estimate) this.report.addSample(estimate, hAccM);
 
-    let phase: Phase = armed ? 'armed' : 'idle';
+    let phase: Phase = armed && (estimate?.speedMps ?? 0) < 1 ? 'armed' : 'idle';
     if (gpsQuality === 'none') phase = 'waiting_for_gps';
     if (this.report.startS !== null) phase = 'recording';
     const { peaks, distanceM, topSpeedMps } = this.report.summary;

@@ -113,7 +113,7 @@ export const GPS_AIDING = {
   sidewaysMps: [0.25, 0.08, 4],
   positionM: [0.6, 0.1, 15],
   driftMPerRootS: [0.25, 0.1, 4],
-  smoothingSigma: 0.15,
+  smoothingSigma: 0.2,
   /** A speed that repeats while the true one changes by this much is stale. */
   staleChangeMps: 0.8,
   /** What to expect, or further allow for, once a receiver has shown itself rough. */
@@ -127,6 +127,7 @@ export const GPS_AIDING = {
   outlierSigmas: 3,
   /** Under this a receiver reports zero, or what is left of its last speed. */
   slowestSpeedMps: 0.9,
+  creepSigmaMps: 0.35,
   slowestHeadingMps: 3,
   /** Without headings, north is found from this much travel. */
   headingBaselineM: 12,
@@ -137,7 +138,8 @@ export const GPS_AIDING = {
   lostMps: 3,
   lostS: 1.9,
   lostFixes: 3,
-  lostWhileStillS: 4.5,
+  lostWhileStillMps: 1.1,
+  lostWhileStillS: 3.5,
   /** Without a fix, the integrated speed is not worth showing for longer. */
   longestBlindS: 25,
 };
@@ -145,7 +147,9 @@ export const GPS_AIDING = {
 export const STANDSTILL = {
   steadyS: 0.5,
   /** However unsure the filter is, a steady vehicle faster than this is rolling. */
-  fastestMps: 1.5,
+  fastestMps: 2.5,
+  /** Longer than GPS lags, so that any speed it still reports was lost within this time. */
+  slowingS: 3.5,
   pushMps2: 0.15,
   turnRateRadS: 0.04,
   /** GPS has caught up with a stop after this long, and then overrules the filter's speed. */
@@ -157,7 +161,9 @@ export const STANDSTILL = {
 };
 
 export const MOUNT = {
-  learnAboveMps: 2.5,
+  learnAboveMps: 0.5,
+  /** Slower than this, the direction of travel is too unsure to tell a slip by. */
+  sureAboveMps: 2.5,
   sigmaRad: 0.08,
   walk: 0.001, // rad/√s
   everyS: 0.5,
@@ -175,8 +181,9 @@ export const MOUNT = {
   /** Travel this far off the axis, for this long, means that the phone has slipped. */
   slippedRad: 0.25,
   slippedS: 2.5,
-  /** Nobody reverses this fast, so "forward" was learned backward. */
+  /** Nobody reverses this fast or this hard, so "forward" was learned backward. */
   fastestReverseMps: 7,
+  hardestReverseMps2: 3,
 };
 
 export const LEAN = {

@@ -5,16 +5,17 @@ import type { EngineOptions } from '../options';
 import type { Fix } from '../readings';
 import { measureBrake } from './measureBrake';
 import { measurement } from './measurement';
-import { BRAKE, VALIDITY } from './tuning';
+import { ReportedSpeed } from './ReportedSpeed';
+import type { StandstillHint } from './smoothing/window';
+import { BRAKE, REPORTED_SPEED_SPAN_S, VALIDITY } from './tuning';
 import { LiveValidity } from './validity';
 
 interface Stop {
   startS: number;
   distanceM: number;
-  /** The lowest reported speed, and how many fixes in a row have been well above it. */
-  slowestMps: number;
-  gains: number;
-  hasStood: boolean;
+  slowestReportMps: number;
+  /** When the live speed reached zero. */
+  stood: StandstillHint | null;
   /** When the fixes began to report a standstill. */
   reportedStopS: number | null;
 }
@@ -23,8 +24,9 @@ interface Stop {
 export class BrakeRun implements DriveTracker {
   private stop: Stop | null = null;
   private isAboveEntry = false;
-  private reportedMps = 0;
+  private isReportedAboveEntry = false;
   private latest: Estimate | null = null;
+  private readonly reported = new ReportedSpeed();
   private readonly validity = new LiveValidity();
 
   constructor(
@@ -34,18 +36,31 @@ export class BrakeRun implements DriveTracker {
 
   addFix(fix: Fix): void {
     this.validity.addFix(fix);
-    const { stop, reportedMps: previousMps } = this;
-    const speedMps = fix.speedMps ?? this.latest?.speedMps ?? 0;
-    this.reportedMps = speedMps;
+    const { latest } = this;
+    if (!latest) return;
+    const speedMps = fix.speedMps ?? latest.speedMps;
+    const steadyMps = this.reported.add(fix.timeS, speedMps);
+    const { entrySpeedMps } = this.options;
+    // GPS can start a stop too, in case the motion sensors have misled the live speed.
+    if (
+      !this.stop &&
+      this.isReportedAboveEntry &&
+      steadyMps < entrySpeedMps - BRAKE.abandonGainMps
+    ) {
+      this.start(latest.timeS);
+    }
+    this.isReportedAboveEntry ||= steadyMps > entrySpeedMps + BRAKE.entryMarginMps;
+
+    const { stop } = this;
     if (!stop) return;
+    if (steadyMps < entrySpeedMps) this.isReportedAboveEntry = false;
+    // Late speeds from before the entry belong to the run-up.
+    if (fix.timeS - latest.speedLagS - REPORTED_SPEED_SPAN_S / 2 < stop.startS) return;
     if (speedMps < BRAKE.stoppedReportMps) stop.reportedStopS ??= fix.timeS;
-    else if (!stop.hasStood) stop.reportedStopS = null;
-    const reportedStopS = fix.timeS - (stop.reportedStopS ?? Infinity);
-    stop.hasStood ||= reportedStopS >= BRAKE.settleS;
-    // The slowest is taken over two fixes, so that one wild speed neither sets nor passes it.
-    stop.slowestMps = Math.min(stop.slowestMps, Math.max(speedMps, previousMps));
-    stop.gains = speedMps > stop.slowestMps + BRAKE.abandonGainMps ? stop.gains + 1 : 0;
-    if (reportedStopS >= BRAKE.settleS || stop.gains >= 2) this.finish();
+    else if (steadyMps > BRAKE.abandonGainMps && !stop.stood) stop.reportedStopS = null;
+    stop.slowestReportMps = Math.min(stop.slowestReportMps, steadyMps);
+    const hasSettled = fix.timeS - (stop.reportedStopS ?? Infinity) >= BRAKE.settleS;
+    if (hasSettled || steadyMps > stop.slowestReportMps + BRAKE.abandonGainMps) this.finish();
   }
 
   step(estimate: Estimate): LiveProgress {
@@ -54,7 +69,7 @@ export class BrakeRun implements DriveTracker {
     const spanS = timeS - (this.latest?.timeS ?? timeS);
     this.latest = estimate;
     if (speedMps > entrySpeedMps + BRAKE.entryMarginMps) this.isAboveEntry = true;
-    if (!this.stop && this.isAboveEntry && speedMps < entrySpeedMps) this.start(estimate);
+    if (!this.stop && this.isAboveEntry && speedMps < entrySpeedMps) this.start(timeS);
     if (this.stop) this.follow(this.stop, estimate, spanS);
     if (!this.stop) {
       const stage = this.isAboveEntry ? 'above_entry' : 'below_entry';
@@ -71,45 +86,54 @@ export class BrakeRun implements DriveTracker {
     const { stop, report, latest } = this;
     if (!stop || !latest) return;
     this.stop = null;
-    if (!stop.hasStood) return report.drop();
+    const { stood, reportedStopS } = stop;
+    const hint =
+      stood ?? (reportedStopS === null ? null : { timeS: reportedStopS, isSensed: false });
+    if (!hint) return report.drop();
     const { entrySpeedMps } = this.options;
-    const findings = measureBrake(report.log, entrySpeedMps);
+    const findings = measureBrake(report.log, entrySpeedMps, hint);
     const liveFault = this.validity.faultSince(stop.startS, latest.timeS);
     if (findings) {
       report.end('brake', findings);
     } else if (liveFault) {
       // GPS missed the stop, so all that is left is what the cockpit showed.
       const values = { distanceM: stop.distanceM, entrySpeedMps };
-      report.end('brake', {
-        measurements: [measurement('brake', false, values)],
-        invalidReason: liveFault,
-      });
+      const measurements = [measurement('brake', false, values)];
+      report.end('brake', { measurements, invalidReason: liveFault });
     } else {
       return report.drop();
     }
+    this.isAboveEntry = this.isReportedAboveEntry = false;
     report.log.forgetBefore(latest.timeS - BRAKE.settleS);
   }
 
-  private start({ timeS }: Estimate): void {
-    this.isAboveEntry = false;
+  private start(startS: number): void {
+    this.isAboveEntry = this.isReportedAboveEntry = false;
     this.stop = {
-      startS: timeS,
+      startS,
       distanceM: 0,
-      slowestMps: Infinity,
-      gains: 0,
-      hasStood: false,
+      slowestReportMps: Infinity,
+      stood: null,
       reportedStopS: null,
     };
     this.validity.reset();
-    this.report.start(timeS);
+    this.report.start(startS);
   }
 
-  private follow(stop: Stop, { timeS, speedMps, still }: Estimate, spanS: number): void {
-    if (!stop.hasStood) stop.distanceM += speedMps * spanS;
-    stop.hasStood ||= still;
+  private follow(
+    stop: Stop,
+    { timeS, speedMps, still, usesMotion }: Estimate,
+    spanS: number,
+  ): void {
+    if (!stop.stood) stop.distanceM += speedMps * spanS;
+    if (still) stop.stood ??= { timeS, isSensed: usesMotion };
+    const elapsedS = timeS - stop.startS;
+    // Cruising right at the entry speed starts afresh, so that no stop runs out of time.
+    const isHovering = speedMps > this.options.entrySpeedMps - BRAKE.entryMarginMps;
+    this.isAboveEntry ||= isHovering && elapsedS > BRAKE.hoverS;
     if (
       this.isAboveEntry ||
-      timeS - stop.startS > BRAKE.longestS ||
+      elapsedS > BRAKE.longestS ||
       this.validity.silenceS(timeS) > VALIDITY.gpsGoneS
     ) {
       this.finish();

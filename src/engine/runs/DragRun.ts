@@ -8,14 +8,19 @@ import { DragFinish } from './DragFinish';
 import { measureDrag } from './measureDrag';
 import { measurement } from './measurement';
 import { LiveMarks } from './LiveMarks';
-import { DRAG, START, VALIDITY } from './tuning';
+import { ReportedSpeed } from './ReportedSpeed';
+import type { StandstillHint } from './smoothing/window';
+import { DRAG, REPORTED_SPEED_SPAN_S, START, VALIDITY } from './tuning';
 import { LiveValidity } from './validity';
 
 /** Starts a drag run on a launch from a standstill, and ends it by itself. */
 export class DragRun implements DriveTracker {
   /** When the next run's green light shows. */
   greenLightS: number | null = null;
-  private run: { marks: LiveMarks; finish: DragFinish; startS: number } | null = null;
+  private run: { marks: LiveMarks; finish: DragFinish; movedOff: StandstillHint } | null = null;
+  /** A finished run's vehicle is still moving, however recently it stood. */
+  private mustStopFirst = false;
+  private readonly reported = new ReportedSpeed();
   private readonly validity = new LiveValidity();
   private latest: Estimate | null = null;
   private pushFrames = 0;
@@ -28,18 +33,23 @@ export class DragRun implements DriveTracker {
 
   addFix(fix: Fix): void {
     this.validity.addFix(fix);
-    // A late speed from before the launch belongs to whatever the vehicle did then.
-    if (!this.run || !this.latest || fix.timeS - this.latest.speedLagS < this.run.startS) return;
-    this.run.finish.addFix(fix, this.latest.speedMps);
+    const { latest, reported } = this;
+    const speedMps = reported.add(fix.timeS, fix.speedMps ?? latest?.speedMps ?? 0);
+    // Late speeds from before the launch belong to whatever the vehicle did then.
+    const trueAtS = fix.timeS - (latest?.speedLagS ?? 0) - REPORTED_SPEED_SPAN_S / 2;
+    if (!this.run || trueAtS < this.run.movedOff.timeS) return;
+    this.run.finish.addReport(fix.timeS, speedMps, reported.highestMps);
     if (this.run.finish.isOver) this.finish();
   }
 
   step(estimate: Estimate, armed: boolean): LiveProgress {
     const { timeS } = estimate;
     this.latest = estimate;
-    if (!this.run && this.isLaunch(estimate) && armed) this.start(estimate);
+    if (estimate.still) this.mustStopFirst = false;
+    if (!this.run && this.isLaunch(estimate) && armed && !this.mustStopFirst) this.start(estimate);
     if (!this.run) return NO_PROGRESS;
-    const { marks, startS } = this.run;
+    const { marks } = this.run;
+    const startS = this.run.movedOff.timeS;
     if (!estimate.still) this.lastMovingS = timeS;
     if (
       timeS - this.lastMovingS > START.armAfterS / 2 ||
@@ -59,12 +69,12 @@ export class DragRun implements DriveTracker {
     this.run = null;
     if (report.summary.topSpeedMps < DRAG.slowestRunMps) return report.drop();
     const findings = measureDrag(report.log, {
-      movedOffS: run.startS,
+      movedOff: run.movedOff,
       rollout: this.options.rollout,
       greenLightS: this.greenLightS,
     });
     const liveMarks = Object.entries(run.marks.marksMs) as [MeasurementKind, number][];
-    const liveFault = this.validity.faultSince(run.startS, latest.timeS);
+    const liveFault = this.validity.faultSince(run.movedOff.timeS, latest.timeS);
     if (findings) {
       report.end('drag', findings);
     } else if (liveFault && liveMarks.length > 0) {
@@ -75,6 +85,7 @@ export class DragRun implements DriveTracker {
       return report.drop();
     }
     this.greenLightS = null;
+    this.mustStopFirst = true;
     report.log.forgetBefore(latest.timeS - START.armAfterS);
   }
 
@@ -85,10 +96,14 @@ export class DragRun implements DriveTracker {
     return this.pushFrames >= START.pushFrames || speedMps > START.triggerSpeedMps * scale;
   }
 
-  private start({ timeS, movedOffS, still }: Estimate): void {
-    const startS = still ? timeS : Math.min(movedOffS, timeS);
+  private start({ timeS, movedOffS, usesMotion }: Estimate): void {
+    const startS = Math.min(movedOffS, timeS);
     const marks = new LiveMarks(startS, this.options.rollout);
-    this.run = { marks, finish: new DragFinish(), startS };
+    this.run = {
+      marks,
+      finish: new DragFinish(),
+      movedOff: { timeS: startS, isSensed: usesMotion },
+    };
     this.lastMovingS = timeS;
     this.validity.reset();
     this.report.start(startS);

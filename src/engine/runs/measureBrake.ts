@@ -2,21 +2,26 @@ import type { ReadingLog } from '../input/ReadingLog';
 import { slopeAt, timeOfReaching, valueAt } from '../math/series';
 import { measurement } from './measurement';
 import { runFindings, type RunFindings } from './runFindings';
-import { RunFit } from './smoothing/RunFit';
-import { cutWindow } from './smoothing/window';
+import { fitRun } from './smoothing/RunFit';
+import { cutWindow, type StandstillHint } from './smoothing/window';
 import { BAND_SIGMAS, BRAKE } from './tuning';
 
 /** The smoothed result of the last stop in the log. Null when it began under the entry speed. */
-export function measureBrake(log: ReadingLog, entrySpeedMps: number): RunFindings | null {
+export function measureBrake(
+  log: ReadingLog,
+  entrySpeedMps: number,
+  standstill: StandstillHint,
+): RunFindings | null {
   const window = cutWindow(log.clean(), {
     direction: -1,
     reachesMps: 0.7 * entrySpeedMps,
-    earliestS: -Infinity,
+    standstill,
     longestS: BRAKE.runUpS,
   });
-  if (!window) return null;
+  const fit = window && fitRun(window);
+  if (!fit) return null;
   // The fit runs backward from the stop, so the entry is the first time at that speed.
-  const fit = new RunFit(window);
+
   const entryS = timeOfReaching(fit.speedMps, entrySpeedMps);
   if (entryS === null) return null;
   const stopS = fit.onset.timeS;

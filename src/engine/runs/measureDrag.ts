@@ -4,9 +4,9 @@ import type { Measurement, Split } from '../results';
 import { DISTANCE_MARKS, ROLLOUT_M, SPEED_MARKS } from './marks';
 import { measurement } from './measurement';
 import { runFindings, type RunFindings } from './runFindings';
-import { RunFit } from './smoothing/RunFit';
-import { LAG } from './smoothing/tuning';
-import { cutWindow } from './smoothing/window';
+import { fitRun, type RunFit } from './smoothing/RunFit';
+
+import { cutWindow, type StandstillHint } from './smoothing/window';
 import { SPLIT_RANGES } from './splits';
 import { BAND_SIGMAS, DRAG } from './tuning';
 
@@ -17,8 +17,7 @@ interface Moment {
 }
 
 export interface DragSetup {
-  /** When the live speed left the standstill. */
-  movedOffS: number;
+  movedOff: StandstillHint;
   rollout: boolean;
   greenLightS: number | null;
 }
@@ -28,11 +27,11 @@ export function measureDrag(log: ReadingLog, setup: DragSetup): RunFindings | nu
   const window = cutWindow(log.clean(), {
     direction: 1,
     reachesMps: 0.8 * DRAG.slowestRunMps,
-    earliestS: setup.movedOffS - LAG.longestS,
+    standstill: setup.movedOff,
     longestS: DRAG.longestS,
   });
-  if (!window) return null;
-  const fit = new RunFit(window);
+  const fit = window && fitRun(window);
+  if (!fit) return null;
   const liftS = timeOfLifting(fit.speedMps);
   const reached = (series: Series, level: number): number | null => {
     const timeS = timeOfReaching(series, level);

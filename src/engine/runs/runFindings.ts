@@ -1,6 +1,6 @@
 import { summarise } from '../drives/SampleSummary';
 import type { ReadingLog } from '../input/ReadingLog';
-import { valueAt } from '../math/series';
+import { timeOfReaching, valueAt } from '../math/series';
 import type { DriveResult, InvalidReason } from '../results';
 import { slopeOf } from './slope';
 import type { RunFit } from './smoothing/RunFit';
@@ -20,17 +20,22 @@ export function runFindings(
   const fixes = fixesOf(log.clean());
   const [stillS, markS] = [fit.clockS(fit.onset.timeS), fit.clockS(lastMarkS)];
   const [fromS, toS] = [Math.min(stillS, markS), Math.max(stillS, markS)];
+  const direction = stillS < markS ? 1 : -1;
   const hasSpeeds = fixes.some(({ timeS, speedMps }) => timeS > fromS && speedMps !== null);
   const faults: [boolean, InvalidReason][] = [
     [fit.sensorsDisagree, 'sensors_disagree'],
     [!hasSpeeds && !fit.usesMotion, 'no_gps_speed'],
-    [BAND_SIGMAS * fit.onset.sigmaS > VALIDITY.widestStartBandS, 'unclear_start'],
+    [direction > 0 && isStartUnclear(fit), 'unclear_start'],
+    [
+      fit.standstillMissS > VALIDITY.standstillAgreesS,
+      direction > 0 ? 'unclear_start' : 'sensors_disagree',
+    ],
   ];
   const invalidReason = log.clockJumpedBetween(fromS - VALIDITY.clockMarginS, Infinity)
     ? 'clock_jump'
     : (gpsFaultBetween(fixes, fromS, toS) ?? faults.find(([applies]) => applies)?.[1] ?? null);
   const smoothedSamples = fit.samplesUntil(endS, fixes);
-  const direction = stillS < markS ? 1 : -1;
+
   return {
     ...summarise(smoothedSamples),
     ...slopeOf(fit, valueAt(fit.distanceM, lastMarkS), direction),
@@ -39,4 +44,10 @@ export function runFindings(
     motionUse: fit.motionUseUntil(lastMarkS),
     smoothedSamples,
   };
+}
+
+/** After a long creep, the run may as well have begun at a stop that went unnoticed. */
+function isStartUnclear({ onset, speedMps }: RunFit): boolean {
+  const creptS = (timeOfReaching(speedMps, VALIDITY.creepMps) ?? Infinity) - onset.timeS;
+  return BAND_SIGMAS * onset.sigmaS > VALIDITY.widestStartBandS || creptS > VALIDITY.longestCreepS;
 }

@@ -12,6 +12,9 @@ export const START = {
   disarmAfterS: 4,
 };
 
+/** Three fixes at 1 Hz. */
+export const REPORTED_SPEED_SPAN_S = 2.5;
+
 export const DRAG = {
   /** Creeping, reversing and paddock speeds are no run. */
   slowestRunMps: 15 * MPS_PER_MPH,
@@ -21,7 +24,7 @@ export const DRAG = {
   /** GPS speed scatters, so it must fall further to end the recording. */
   reportedLossMps: 2.5,
   /** Fixes are kept coming after the last mark, to pin it from both sides. */
-  overrunS: 2,
+  overrunS: 0.5,
   /** Past the quarter mile, a vehicle that gains less than this in that time is flat out. */
   stallGainMps: 0.5,
   stallS: 5,
@@ -39,6 +42,7 @@ export const BRAKE = {
   settleS: 2.5,
   /** Speeding up again by this much means that it was no stop. */
   abandonGainMps: 3,
+  hoverS: 5,
   longestS: 25,
   /** The run-up that is smoothed with the stop, which shows the GPS lag. */
   runUpS: 22,
@@ -57,6 +61,10 @@ export const VALIDITY = {
   clockMarginS: 3,
   /** Beyond these bands a result says too little to be called valid. */
   widestStartBandS: 0.8,
+  creepMps: 3.5,
+  longestCreepS: 4,
+  /** The live filter and the fit must agree on the standstill to within this. */
+  standstillAgreesS: 1.5,
   slopeLimitPct: 2,
   /** Phone altitude wanders by this much a second, and scatters by this much a fix. */
   altitudeDriftM: 0.3,

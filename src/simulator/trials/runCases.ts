@@ -124,7 +124,7 @@ export const SENSOR_CASES: Record<string, RunCase> = Object.fromEntries(
 );
 
 export function tryCase({ mode, damage, ...scenario }: RunCase, seed: number): RunTrial {
-  const script = [mode === 'drag' ? dragRun() : brakeRun(ENTRY_MPS)];
+  const script = [mode === 'drag' ? dragRun() : brakeRun(ENTRY_MPS), wait(4)];
   const simulation = simulate({ seed, script, ...scenario });
   const { truth, readings } = simulation;
   if (!damage) return runTrial(simulation, { mode });

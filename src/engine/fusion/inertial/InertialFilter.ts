@@ -31,6 +31,7 @@ export class InertialFilter {
   private leanRad = 0;
   private allowsForRoughness = false;
   private lastFixS: number;
+  private reportedMps: number | null = null;
   private reportedStillSinceS: number | null = null;
   private disagreement: { sinceS: number; fixes: number } | null = null;
   private disagreesWithGps = false;
@@ -75,8 +76,11 @@ export class InertialFilter {
   addMotion(step: MotionStep, mode: DriveMode): void {
     const { navigator } = this;
     const tookSnapshot = navigator.advance(step, this.motion);
-    const reportedStillS = this.lastFixS - (this.reportedStillSinceS ?? Infinity);
-    this.standstill.update(this.motion, tookSnapshot, reportedStillS);
+    const stillForS = this.lastFixS - (this.reportedStillSinceS ?? Infinity);
+    this.standstill.update(this.motion, tookSnapshot, {
+      speedMps: this.reportedMps ?? 0,
+      stillForS,
+    });
     if (!this.still) this.mount.update(mode === 'drift');
 
     const { ahead } = this.mount;
@@ -92,11 +96,14 @@ export class InertialFilter {
 
   addFix(fix: Fix): void {
     const { navigator, speeds, positions, still } = this;
-    const reportsStill = (fix.speedMps ?? Infinity) < CALIBRATION.stillReportMps;
+    const stillMps = this.receiver.isRough ? CALIBRATION.stillReportMps : STILL_SPEED_MPS;
+    const reportsStill = (fix.speedMps ?? Infinity) < stillMps;
     this.reportedStillSinceS = reportsStill ? (this.reportedStillSinceS ?? fix.timeS) : null;
     this.lastFixS = fix.timeS;
     if ((fix.hAccM ?? 0) > GPS_QUALITY.goodAccuracyM && !still) this.receiver.expectRoughness();
     if (this.receiver.isRough && !this.allowsForRoughness) this.allowForRoughness();
+    const isStale = !reportsStill && fix.speedMps === this.reportedMps;
+    this.reportedMps = fix.speedMps;
     let missMps = still ? fix.speedMps : speeds.addSpeed(fix);
     navigator.settle();
     if (!positions.compass) positions.findNorth(fix, speeds.lagS, still);
@@ -106,7 +113,7 @@ export class InertialFilter {
     }
     positions.addPosition(fix);
     navigator.settle();
-    if (missMps !== null) this.judge(fix.timeS, Math.abs(missMps));
+    if (missMps !== null && !isStale) this.judge(fix.timeS, Math.abs(missMps));
   }
 
   /** `fromGps` supplies the place until north is known. */
@@ -167,7 +174,7 @@ export class InertialFilter {
     const limitMps =
       sinceS === null
         ? GPS_AIDING.lostMps + 2 * Math.sqrt(this.receiver.speed.variance)
-        : GPS_AIDING.lostMps / 2;
+        : GPS_AIDING.lostWhileStillMps;
     if (missMps < limitMps || isCatchingUp) {
       this.disagreement = null;
       return;

@@ -46,8 +46,8 @@ export class Mount {
     const { velocityMps, timeS } = navigator;
     this.accelMps2 = plusScaled(this.accelMps2, minus(navigator.accelMps2, this.accelMps2), 0.3);
     const speedMps = levelLength(velocityMps);
-    if (speedMps < MOUNT.learnAboveMps) this.slippedSinceS = null;
-    if (speedMps < (this.forward ? 1 : MOUNT.learnAboveMps)) return;
+    if (speedMps < MOUNT.sureAboveMps) this.slippedSinceS = null;
+    if (speedMps < MOUNT.learnAboveMps) return;
     if (timeS - this.checkedS < MOUNT.everyS) return;
     this.checkedS = timeS;
     const { ahead } = this;
@@ -55,12 +55,12 @@ export class Mount {
     const alongMps = dot(velocityMps, ahead);
     const strayRad = Math.atan2(length(across(velocityMps, ahead)), Math.abs(alongMps));
     const isCalm = !maySlide || Math.abs(navigator.turnRateRadS[2]) * speedMps < 1;
-    const hasSlipped = strayRad > MOUNT.slippedRad && speedMps > MOUNT.learnAboveMps;
+    const hasSlipped = strayRad > MOUNT.slippedRad && speedMps > MOUNT.sureAboveMps;
+    const isBackward =
+      alongMps < -MOUNT.fastestReverseMps ||
+      (alongMps < -MOUNT.sureAboveMps && dot(this.accelMps2, ahead) < -MOUNT.hardestReverseMps2);
     this.slippedSinceS = hasSlipped && isCalm ? (this.slippedSinceS ?? timeS) : null;
-    if (
-      timeS - (this.slippedSinceS ?? timeS) > MOUNT.slippedS ||
-      alongMps < -MOUNT.fastestReverseMps
-    ) {
+    if (timeS - (this.slippedSinceS ?? timeS) > MOUNT.slippedS || isBackward) {
       return this.learnFromTravel();
     }
     navigator.observe([[VELOCITY + 2, 1]], -velocityMps[2], (MOUNT.slope * speedMps) ** 2, 3);
@@ -73,8 +73,11 @@ export class Mount {
     this.forward = toPhone(navigator.attitude, unit(navigator.velocityMps));
     this.slippedSinceS = null;
     navigator.corrections[MOUNT_YAW] = navigator.corrections[MOUNT_PITCH] = 0;
-    navigator.covariance.reset(MOUNT_YAW, MOUNT.sigmaRad ** 2);
-    navigator.covariance.reset(MOUNT_PITCH, MOUNT.sigmaRad ** 2);
+    const variance =
+      MOUNT.sigmaRad ** 2 +
+      navigator.covariance.variance(VELOCITY) / levelLength(navigator.velocityMps) ** 2;
+    navigator.covariance.reset(MOUNT_YAW, variance);
+    navigator.covariance.reset(MOUNT_PITCH, variance);
   }
 
   private holdToAxis(ahead: Vector, isGripping: boolean): void {

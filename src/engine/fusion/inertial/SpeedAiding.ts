@@ -70,12 +70,8 @@ export class SpeedAiding {
       // Just after a launch, a zero says only that the speed is late, or stale as well.
       const isBehindLaunch = delayedAt(GPS_AIDING.longestLagS + 1) < GPS_AIDING.slowestSpeedMps;
       if (isBehindLaunch && missMps < -GPS_AIDING.slowestSpeedMps) return null;
-      navigator.observe(
-        weights,
-        missMps,
-        GPS_AIDING.slowestSpeedMps ** 2,
-        GPS_AIDING.outlierSigmas,
-      );
+      const sigmaMps = receiver.isRough ? GPS_AIDING.slowestSpeedMps : GPS_AIDING.creepSigmaMps;
+      navigator.observe(weights, missMps, sigmaMps ** 2, GPS_AIDING.outlierSigmas);
       return missMps;
     }
     const [later, earlier] = [speedAt(lagS + reachS), speedAt(lagS - reachS)];

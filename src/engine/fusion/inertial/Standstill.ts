@@ -11,6 +11,12 @@ const AXES: Vector[] = [
   [0, 0, 1],
 ];
 
+export interface GpsReport {
+  speedMps: number;
+  /** How long it has said that the vehicle stands. Negative while it says otherwise. */
+  stillForS: number;
+}
+
 /** Notices when the vehicle stands, and uses that as a measurement of speed and gyro bias. */
 export class Standstill {
   movedOffS: number;
@@ -25,12 +31,11 @@ export class Standstill {
     this.movedOffS = navigator.timeS;
   }
 
-  /** `reportedStillS` is how long GPS has said that the vehicle stands. */
-  update(motion: MotionWindow, tookSnapshot: boolean, reportedStillS: number): void {
+  update(motion: MotionWindow, tookSnapshot: boolean, report: GpsReport): void {
     const { navigator } = this;
     const speedMps = levelLength(navigator.velocityMps);
     if (this.sinceS === null) {
-      this.lookForStop(motion, speedMps, reportedStillS);
+      this.lookForStop(motion, speedMps, report);
       return;
     }
     if (
@@ -45,9 +50,9 @@ export class Standstill {
     else if (tookSnapshot && navigator.history.snapshotS(1) >= this.sinceS) this.hold(motion);
   }
 
-  private lookForStop(motion: MotionWindow, speedMps: number, reportedStillS: number): void {
+  private lookForStop(motion: MotionWindow, speedMps: number, report: GpsReport): void {
     const { navigator } = this;
-    if (reportedStillS > STANDSTILL.reportedS) {
+    if (report.stillForS > STANDSTILL.reportedS) {
       const steady = motion.steadyOver(STANDSTILL.reportedS);
       const pushMps2 = steady ? levelLength(navigator.accelerationOf(steady.forceMps2)) : 0;
       this.isContradicted =
@@ -69,9 +74,14 @@ export class Standstill {
         navigator.varianceOf([[TILT, -GRAVITY_MPS2], ...inPhoneAxes(ACCEL_BIAS, attitude[1], -1)]) +
         motion.levelVariance / 5,
     );
+    // A steady creep feels like a standstill, so the speed that GPS reports must have been lost.
+    const earlier = navigator.history.at(navigator.timeS - STANDSTILL.slowingS);
+    const lostMps = levelLength(minus(earlier, navigator.history.at(navigator.timeS)));
+    const mayHaveStopped =
+      report.stillForS >= 0 || lostMps > Math.max(STILL_SPEED_MPS, 0.6 * report.speedMps);
     const turnRateRadS = length(minus(steady.turnRateRadS, navigator.gyroBiasRadS));
     if (
-      speedMps > STILL_SPEED_MPS + 2 * speedSigmaMps ||
+      speedMps > STILL_SPEED_MPS + (mayHaveStopped ? 3 * speedSigmaMps : 0) ||
       levelLength(navigator.accelerationOf(steady.forceMps2)) >
         STANDSTILL.pushMps2 + 2.5 * pushSigmaMps2 ||
       turnRateRadS > STANDSTILL.turnRateRadS + motion.turnRateVariance ** 0.5

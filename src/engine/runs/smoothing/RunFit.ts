@@ -15,21 +15,26 @@ import type { RunWindow } from './window';
 /** Stored G values are means over this much time each way. */
 const G_REACH_S = 0.1;
 
+/** The best fit that the readings allow. Null when they show no standstill. */
+export function fitRun(window: RunWindow): RunFit | null {
+  const withMotion = fitWithMotion(window);
+  const sensorsDisagree = withMotion !== null && !isCoherent(withMotion.pass);
+  const fitted = withMotion && !sensorsDisagree ? withMotion : fitGpsOnly(window);
+  return fitted && new RunFit(window, fitted.pass, fitted.onset, sensorsDisagree);
+}
+
 /** A smoothed run and its uncertainty, in window time and measured from the standstill. */
 export class RunFit {
   readonly speedMps: Series;
   readonly distanceM: Series;
-  readonly onset: Onset;
-  /** The motion readings contradicted GPS, so the fit is from GPS alone. */
-  readonly sensorsDisagree: boolean;
-  private readonly pass: Pass;
 
-  constructor(private readonly window: RunWindow) {
-    const withMotion = fitWithMotion(window);
-    this.sensorsDisagree = withMotion !== null && !isCoherent(withMotion.pass);
-    const { pass, onset } = withMotion && !this.sensorsDisagree ? withMotion : fitGpsOnly(window);
-    this.pass = pass;
-    this.onset = onset;
+  constructor(
+    private readonly window: RunWindow,
+    private readonly pass: Pass,
+    readonly onset: Onset,
+    /** The motion readings contradicted GPS, so the fit is from GPS alone. */
+    readonly sensorsDisagree: boolean,
+  ) {
     // Past the last fix, the fit would only be a guess.
     const { waypoints } = window;
     const lags = [pass.guess.speedLagS, pass.guess.positionLagS];
@@ -49,6 +54,14 @@ export class RunFit {
 
   get usesMotion(): boolean {
     return this.pass.problem.carrier.sensed !== null;
+  }
+
+  /** How far the fit puts the standstill from where the live filter felt it. */
+  get standstillMissS(): number {
+    const { sensedEdgeS, originS, direction } = this.window;
+    return sensedEdgeS === null
+      ? 0
+      : Math.abs(this.clockS(this.onset.timeS) - originS - direction * sensedEdgeS);
   }
 
   /** Window time on the engine's clock. Without motion readings, the positions are that clock. */

@@ -12,12 +12,13 @@ import type { RunWindow } from './window';
  * The run from GPS alone, on the clock of the reported speeds: a lag delays the start and the
  * marks alike. The start is moved until the fitted speed is zero there.
  */
-export function fitGpsOnly(window: RunWindow): { pass: Pass; onset: Onset } {
+export function fitGpsOnly(window: RunWindow): { pass: Pass; onset: Onset } | null {
   const { direction, waypoints } = window;
   const moving = waypoints.findIndex(({ timeS }) => timeS >= 0);
   let first = moving;
   while (first > 0 && waypoints[first - 1].roughSpeedMps >= WINDOW.stillReportMps) first -= 1;
-  const still = waypoints[first - 1] ?? { timeS: waypoints[first].timeS - 1, roughSpeedMps: 0 };
+  if (first < 1) return null;
+  const still = waypoints[first - 1];
   const second = waypoints.find(({ timeS }) => timeS > 0.9) ?? waypoints[moving];
   const { timeS: firstS, roughSpeedMps: firstMps } = waypoints[first];
   const seenMps2 = (second.roughSpeedMps - firstMps) / (second.timeS - firstS || 1);
@@ -30,7 +31,7 @@ export function fitGpsOnly(window: RunWindow): { pass: Pass; onset: Onset } {
   // The start lies before the first speed, and not long before the last fix that showed none.
   const riseS = direction > 0 ? ONSET.typicalRiseS : ONSET.stopRiseS;
   const unseenMps = Math.max(still.roughSpeedMps, STILL_SPEED_MPS) + STILL_SPEED_MPS;
-  const staleS = window.repeatsSpeeds ? firstS - still.timeS : 0;
+  const staleS = window.repeatsSpeeds && direction > 0 ? FIT.longestStaleS : 0;
   const earliestS = still.timeS - riseS - unseenMps / accelMps2 - staleS;
   const [middleS, spreadS] = [(earliestS + firstS) / 2, (firstS - earliestS) / 3];
   let startS = clamp(firstS - firstMps / accelMps2 - riseS, earliestS, firstS);

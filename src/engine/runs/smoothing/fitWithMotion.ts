@@ -21,12 +21,20 @@ export function fitWithMotion(window: RunWindow): { pass: Pass; onset: Onset } |
   const endS = waypoints[waypoints.length - 1].timeS + (direction > 0 ? 0 : LAG.longestS);
   const carrier = sensedCarrier(jolts, rest, startS, endS);
   const { sensed } = carrier;
-  if (!sensed || sensed.untilS < rest.underWayS + 0.5) return null;
+  if (
+    !sensed ||
+    waypoints[waypoints.length - 1].timeS < startS ||
+    sensed.untilS < rest.underWayS + 0.5
+  )
+    return null;
 
   const problem = {
     window,
     carrier,
-    path: tracePath(waypoints, startS),
+    path: tracePath(
+      waypoints.filter(({ timeS }) => timeS > rest.fromS - 1),
+      startS,
+    ),
     epochsS: epochsOf(carrier),
   };
   const priors: Priors = {
@@ -59,6 +67,7 @@ export function isCoherent({ guess: { variances }, smoothed }: Pass): boolean {
     variances.accelerometer < FIT.worstNoiseScale &&
     variances.gyroscope < FIT.worstNoiseScale &&
     variances.bodyPitch < FIT.worstNoiseScale ** 2 * NOISE.bodyPitch.sigma ** 2 &&
+    variances.position < FIT.worstPositionScatterM ** 2 &&
     variances.speed < FIT.worstSpeedScatterMps ** 2 &&
     Math.abs(smoothed.states[0][STATE.accelScale]) < 5 * PRIOR.accelScale
   );

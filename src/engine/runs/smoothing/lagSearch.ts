@@ -1,5 +1,5 @@
 import { cheapest, mean, steps, valueAt, type Series } from '../../math/series';
-import { LAG, REST, WINDOW } from './tuning';
+import { LAG, REST } from './tuning';
 import type { RunWindow } from './window';
 
 /**
@@ -11,9 +11,7 @@ export function searchLag(window: RunWindow, speed: Series): { lagS: number; mis
   const stride = Math.ceil(near.length / 15);
   const compared = near.filter((_, i) => i % stride === 0);
   // A missing, wild or repeated speed still hints at where the run is, so it keeps a small say.
-  const says = compared.map(({ speedMps, roughSpeedMps }) =>
-    speedMps === null && roughSpeedMps > WINDOW.stillReportMps ? 0.1 : 1,
-  );
+  const says = compared.map(({ speedMps }) => (speedMps === null ? 0.1 : 1));
   const misfitOf = (lagS: number): number =>
     mean(
       compared.map(

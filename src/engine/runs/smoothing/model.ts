@@ -137,7 +137,7 @@ function speedSightings({ window, carrier }: Problem, guess: Guess): Sighting[] 
   return window.waypoints.flatMap(({ timeS: reportedS, speedMps }) => {
     const timeS = reportedS - guess.speedLagS;
     if (speedMps === null || speedMps < WINDOW.stillReportMps) return [];
-    if (timeS < carrier.speedMps.timesS[0] - 1) return [];
+    if (timeS < carrier.speedMps.timesS[0] - Math.abs(guess.speedLagS) * share - 0.5) return [];
     const guessedMps = valueAt(guess.speedMps, timeS);
     const blurMps = valueAt(filtered, reportedS) - guessedMps;
     const sharpMps = speedMps - share * blurMps;

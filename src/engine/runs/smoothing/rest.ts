@@ -1,3 +1,4 @@
+import { CALIBRATION, STILL_SPEED_MPS } from '../../fusion/tuning';
 import { median, valueAt, type Series } from '../../math/series';
 import {
   across,
@@ -7,13 +8,14 @@ import {
   plus,
   plusScaled,
   scaled,
+  turned,
   unit,
   ZERO,
   type Vector,
 } from '../../math/vector';
-import { STILL_SPEED_MPS } from '../../fusion/tuning';
+import { GRAVITY_MPS2 } from '../../units';
 import { searchLag } from './lagSearch';
-import { LAG, REST } from './tuning';
+import { LAG, REST, WINDOW } from './tuning';
 import { periodOf, type Jolt, type RunWindow } from './window';
 
 /** The standstill that a run leaves from, which says where "down" is. */
@@ -32,12 +34,23 @@ const between = (jolts: Jolt[], fromS: number, toS: number): Jolt[] =>
   jolts.filter(({ timeS }) => timeS >= fromS && timeS <= toS);
 
 /**
- * Steady readings may as well be steady acceleration or a creep, so each steady stretch is tried
- * as the standstill and held against GPS. Null when none fits.
+ * Steady readings may as well be steady acceleration or a creep. So the standstill is the stretch
+ * that the live filter felt as one, or else the one that GPS bears out. Null when none fits.
  */
 export function findRest(window: RunWindow): Rest | null {
-  const jolts = between(window.jolts, -REST.searchS, REST.compareS + LAG.longestS);
-  const trials = steadyStretches(jolts).flatMap((stretch) => tryRest(window, jolts, stretch) ?? []);
+  const { sensedEdgeS } = window;
+  const fromS = Math.min(-REST.searchS, (sensedEdgeS ?? 0) - 2 * REST.longestS);
+  const latestS = Math.max(LAG.longestS, (sensedEdgeS ?? 0) + REST.feltWithinS);
+  const jolts = between(window.jolts, fromS, latestS + REST.compareS);
+  const trials = steadyStretches(jolts)
+    .filter(([, toS]) => toS < latestS)
+    .flatMap((stretch) => tryRest(window, jolts, stretch) ?? []);
+  const felt = trials.filter(
+    ({ rest }) =>
+      sensedEdgeS !== null && rest.fromS < sensedEdgeS && rest.toS > sensedEdgeS - REST.feltWithinS,
+  );
+  if (felt.length > 0) return felt[felt.length - 1].rest;
+
   const bestMps = Math.min(...trials.map((trial) => trial.misfitMps));
   const limitMps = Math.min(1.5 * bestMps + 0.5, REST.worstMisfitMps);
   const fitting = trials.filter((trial) => trial.misfitMps < limitMps);
@@ -55,27 +68,29 @@ interface Trial {
   misfitMps: number;
 }
 
-/** Both the readings since an earlier standstill and GPS must say so, as each errs by itself. */
+/** At a creep, both GPS and the readings since an earlier standstill must say so, as each errs. */
 function isRolling(window: RunWindow, { rest, lagS }: Trial, earlier: Series): boolean {
   const during = window.waypoints.filter(
     ({ timeS }) => timeS - lagS < rest.toS && timeS - lagS > Math.max(rest.fromS, rest.toS - 2),
   );
-  return (
-    valueAt(earlier, rest.toS) > 2 * STILL_SPEED_MPS &&
-    during.every((waypoint) => waypoint.roughSpeedMps > STILL_SPEED_MPS)
-  );
+  const sensedMps = valueAt(earlier, rest.toS);
+  const isReported = during.every((waypoint) => waypoint.roughSpeedMps > STILL_SPEED_MPS);
+  return sensedMps > (isReported ? 2 * STILL_SPEED_MPS : WINDOW.movingReportMps);
 }
 
 function tryRest(window: RunWindow, jolts: Jolt[], [fromS, toS]: number[]): Trial | null {
   const resting = between(jolts, Math.max(fromS, toS - REST.longestS), toS - REST.marginS);
   if (resting.length < 2) return null;
   const forceMps2 = meanVector(resting.map((jolt) => jolt.forceMps2));
-  const up = unit(forceMps2);
+  if (Math.abs(length(forceMps2) - GRAVITY_MPS2) > CALIBRATION.gravityErrorMps2) return null;
+  const turnRateRadS = meanVector(resting.map((jolt) => jolt.turnRateRadS));
+  let up = unit(forceMps2);
   const following = jolts.filter(({ timeS }) => timeS >= toS - REST.marginS);
   const velocities = [ZERO];
   following.slice(1).forEach((jolt, i) => {
-    const pushMps2 = across(jolt.forceMps2, up);
-    velocities.push(plusScaled(velocities[i], pushMps2, jolt.timeS - following[i].timeS));
+    const spanS = jolt.timeS - following[i].timeS;
+    up = turned(up, scaled(minus(jolt.turnRateRadS, turnRateRadS), -spanS));
+    velocities.push(plusScaled(velocities[i], across(jolt.forceMps2, up), spanS));
   });
   const speed = { timesS: following.map((jolt) => jolt.timeS), values: velocities.map(length) };
   const underWay = speed.values.findIndex((speedMps) => speedMps > REST.underWayMps);
@@ -86,7 +101,7 @@ function tryRest(window: RunWindow, jolts: Jolt[], [fromS, toS]: number[]): Tria
     toS: resting[resting.length - 1].timeS,
     count: resting.length,
     forceMps2,
-    turnRateRadS: meanVector(resting.map((jolt) => jolt.turnRateRadS)),
+    turnRateRadS,
     underWayS: following[underWay].timeS,
     heading: unit(velocities[later]),
   };
@@ -108,10 +123,10 @@ function steadyStretches(jolts: Jolt[]): number[][] {
 
   const stretches: number[][] = [];
   let first = 0;
-  for (let i = block; i + block <= jolts.length + 1; i++) {
+  for (let i = block; i + block <= jolts.length; i++) {
     const from = Math.max(first, i - 8 * block);
     if (i - first < block) continue;
-    const isEnd = i + block > jolts.length;
+    const isEnd = i + block >= jolts.length;
     // The median change between readings is 2.2 times one axis' noise.
     const noiseMps2 = median(changes.slice(Math.max(0, i - 4 * block), i - 1)) / 2.2 || 0;
     const limitMps2 = REST.steadyMps2 + 3.5 * noiseMps2 * Math.sqrt(1 / block + 1 / (i - from));
@@ -134,5 +149,5 @@ function steadyStretches(jolts: Jolt[]): number[][] {
     }
     first = last + 2;
   }
-  return stretches.filter(([, toS]) => toS < LAG.longestS);
+  return stretches;
 }

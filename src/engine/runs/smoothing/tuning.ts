@@ -5,6 +5,7 @@ export const WINDOW = {
   movingReportMps: 3,
   /** A speed outside its neighbours and this far from their middle is wild. */
   wildSpeedMps: 7,
+  medianReachS: 1.1,
   /** A speed that repeats while those around it differ by this much is stale. */
   staleChangeMps: 3,
   /** A position that adds this much to the path between its neighbours is wild. */
@@ -51,6 +52,7 @@ export const REST = {
   marginS: 0.1,
   /** How far each candidate's speed is followed and held against GPS. */
   compareS: 3.5,
+  feltWithinS: 1.5,
   worstMisfitMps: 2.5,
   /** The onset is sought before the speed passes this. */
   underWayMps: 0.4,
@@ -89,12 +91,12 @@ export const NOISE = {
   speed: { sigma: 0.08, worth: 2 }, // m/s a fix
   speedDrift: { sigma: 0.04, worth: 4 }, // m/s
   position: { sigma: 0.4, worth: 3 }, // m a fix
-  positionDrift: { sigma: 0.2, worth: 4 }, // m/√s
+  positionDrift: { sigma: 0.15, worth: 2 }, // m/√s
   accelerometer: { sigma: 1, worth: 12 }, // × what the readings' own scatter says
   gyroscope: { sigma: 1, worth: 12 }, // likewise
   roadSlope: { sigma: 0.0003, worth: 1.5 }, // rad/√m
   bodyPitch: { sigma: 0.003, worth: 6 }, // rad
-  jerk: { sigma: 1.2, worth: 3 }, // m/s²/√s, without motion readings
+  jerk: { sigma: 0.7, worth: 3 }, // m/s²/√s, without motion readings
   gearChange: { sigma: 0.35, worth: 3 }, // m/s/√s, likewise
 };
 
@@ -103,6 +105,8 @@ export const FIT = {
   repeatingSpeedSigmaMps: 0.5,
   /** Its lag varies too, so its scatter grows with the acceleration, on this scale. */
   repeatingDoublesMps2: 3,
+  /** And its zero may last this long into a launch. */
+  longestStaleS: 3,
   /** How long the lasting part of a GPS speed's error lasts. */
   speedErrorS: 2,
 
@@ -121,4 +125,5 @@ export const FIT = {
   /** Motion readings that need more noise than this to agree with GPS are not believed. */
   worstNoiseScale: 9,
   worstSpeedScatterMps: 1.5,
+  worstPositionScatterM: 8,
 };

@@ -4,7 +4,7 @@ import { LocalPlane } from '../../math/LocalPlane';
 import { mean, median } from '../../math/series';
 import { meanVector, scaled, type Vector } from '../../math/vector';
 import type { Fix } from '../../readings';
-import { WINDOW } from './tuning';
+import { LAG, WINDOW } from './tuning';
 
 export interface Jolt {
   timeS: number;
@@ -37,14 +37,21 @@ export interface RunWindow {
   jolts: Jolt[];
   /** The receiver repeats old speeds, as only a rough one does. */
   repeatsSpeeds: boolean;
+  /** Where the live filter felt the standstill's edge, if it was running. */
+  sensedEdgeS: number | null;
+}
+
+/** When the live speed left or reached zero, and whether motion readings or only GPS said so. */
+export interface StandstillHint {
+  timeS: number;
+  isSensed: boolean;
 }
 
 export interface WindowRequest {
   direction: 1 | -1;
   /** The run is the last to reach this speed. */
   reachesMps: number;
-  /** The standstill is sought no further back than this, on the engine's clock. */
-  earliestS: number;
+  standstill: StandstillHint;
   longestS: number;
 }
 
@@ -53,14 +60,15 @@ export const fixesOf = (readings: readonly CleanReading[]): Fix[] =>
 
 /** Null when GPS shows no such run. */
 export function cutWindow(readings: CleanReading[], request: WindowRequest): RunWindow | null {
-  const { direction } = request;
+  const { direction, standstill } = request;
   const fixes = withoutStaleFixes(fixesOf(readings));
   const roughMps = roughSpeeds(fixes);
   let edge = roughMps.findLastIndex((speedMps) => speedMps >= request.reachesMps);
   if (edge < 0) return null;
   const fastest = edge;
   const isUnderWay = (i: number): boolean =>
-    roughMps[i] >= WINDOW.stillReportMps && fixes[i].timeS >= request.earliestS;
+    roughMps[i] >= WINDOW.stillReportMps &&
+    direction * (fixes[i].timeS - standstill.timeS) > -LAG.longestS;
   while (isUnderWay(edge - direction)) edge -= direction;
   while (edge !== fastest && roughMps[edge] < WINDOW.movingReportMps) edge += direction;
   let end = fastest;
@@ -69,13 +77,14 @@ export function cutWindow(readings: CleanReading[], request: WindowRequest): Run
   const originS = fixes[edge].timeS;
   const plane = new LocalPlane(fixes[edge].lat, fixes[edge].lon);
   const lastS = Math.min(request.longestS, direction * (fixes[end].timeS - originS) + 3);
-  const isRepeat = (i: number): boolean => fixes[i].speedMps === fixes[i - 1]?.speedMps;
+  const isRepeat = (i: number): boolean =>
+    fixes[i].speedMps !== null && fixes[i].speedMps === fixes[i - 1]?.speedMps;
   const waypoints = fixes.map(({ timeS, lat, lon, altM, speedMps }, i) => ({
     timeS: direction * (timeS - originS),
     eastM: plane.eastM(lon),
     northM: plane.northM(lat),
     altM,
-    speedMps: isRepeat(i) || isWild(fixes, i) ? null : speedMps,
+    speedMps: isRepeat(i) || isWild(fixes, i, roughMps[i]) ? null : speedMps,
     roughSpeedMps: roughMps[i],
   }));
   // At a steady pace any receiver may say the same twice, so only repeats amid a change count.
@@ -100,6 +109,7 @@ export function cutWindow(readings: CleanReading[], request: WindowRequest): Run
     plane,
     waypoints: inOrder(waypoints),
     jolts: thinned(inOrder(jolts)),
+    sensedEdgeS: standstill.isSensed ? direction * (standstill.timeS - originS) : null,
     repeatsSpeeds,
   };
 }
@@ -113,7 +123,8 @@ const withoutStaleFixes = (fixes: Fix[]): Fix[] =>
       fix.lon !== fixes[i - 1]?.lon,
   );
 
-function isWild(fixes: Fix[], i: number): boolean {
+function isWild(fixes: Fix[], i: number, roughMps: number): boolean {
+  if (Math.abs((fixes[i].speedMps ?? roughMps) - roughMps) > WINDOW.wildSpeedMps) return true;
   const [before, here, after] = [i - 1, i, i + 1].map((j) => fixes[j]?.speedMps ?? null);
   if (before === null || here === null || after === null) return false;
   const isBetween = median([before, here, after]) === here;
@@ -130,7 +141,12 @@ function roughSpeeds(fixes: Fix[]): number[] {
     const chordM = Math.hypot(plane.eastM(fixes[to].lon), plane.northM(fixes[to].lat));
     return chordM / (fixes[to].timeS - fixes[from].timeS || 1);
   });
-  return speeds.map((speed, i) => median([speeds[i - 1] ?? speed, speed, speeds[i + 1] ?? speed]));
+  // Even on both sides, so that a steady rise comes through unchanged.
+  const reach = Math.max(1, Math.round(WINDOW.medianReachS / periodOf(fixes)) || 1);
+  return speeds.map((_, i) => {
+    const side = Math.min(reach, i, speeds.length - 1 - i);
+    return median(speeds.slice(i - side, i + side + 1));
+  });
 }
 
 /** The usual time between readings. */
