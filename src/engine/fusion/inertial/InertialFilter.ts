@@ -102,7 +102,8 @@ export class InertialFilter {
     this.lastFixS = fix.timeS;
     if ((fix.hAccM ?? 0) > GPS_QUALITY.goodAccuracyM && !still) this.receiver.expectRoughness();
     if (this.receiver.isRough && !this.allowsForRoughness) this.allowForRoughness();
-    const isStale = !reportsStill && fix.speedMps === this.reportedMps;
+    // A repeat starts no disagreement, but it does keep one up, as a steady speed would.
+    const isStale = !reportsStill && fix.speedMps === this.reportedMps && !this.disagreement;
     this.reportedMps = fix.speedMps;
     let missMps = still ? fix.speedMps : speeds.addSpeed(fix);
     navigator.settle();
