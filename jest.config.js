@@ -1,5 +1,5 @@
 const PURE_FOLDERS = ['src/engine', 'src/simulator', 'tools'];
-const ES_MODULE_PACKAGES = ['d3-', 'internmap'];
+const ES_MODULE_PACKAGES = ['d3-', 'internmap', '@exodus/bytes'];
 const APP_PACKAGES_TO_TRANSFORM = [
   ...ES_MODULE_PACKAGES,
   'react-native',
