@@ -59,6 +59,7 @@ export const aDrive = (values = {}) => ({
   invalidReason: null,
   motionUse: 'full',
   recovered: false,
+  cutOffLine: null,
   withheld: false,
   measurements: [],
   laps: [],

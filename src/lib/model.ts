@@ -50,6 +50,8 @@ export interface Drive extends DriveOptions, Omit<DriveSummary, 'durationMs'> {
   motionUse: MotionUse;
   /** The app was closed during the drive, which ends where the last save did. */
   recovered: boolean;
+  /** Its file ended in the middle of this line, and all before that was timed. */
+  cutOffLine: number | null;
   /** Its 0-60 came past the free allowance and the user is not Pro. */
   withheld: boolean;
 }

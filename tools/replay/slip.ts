@@ -27,6 +27,7 @@ const asSaved = (drive: DriveResult, options: EngineOptions): DriveDetail => ({
   trackName: null,
   startedAt: 0,
   recovered: false,
+  cutOffLine: null,
   withheld: false,
   measurements: drive.measurements.map((measurement) => ({ ...measurement, withheld: false })),
 });

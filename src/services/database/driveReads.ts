@@ -23,6 +23,7 @@ const HEADER_COLUMNS = columns('drives', [
   'rollout',
   'entrySpeedMps',
   'sensitivity',
+  'cutOffLine',
   'withheld',
 ]);
 const TOTALS = ['durationMs', 'distanceM', 'topSpeedMps'];

@@ -14,6 +14,7 @@ export interface DriveHeader extends DriveOptions {
   startedAt: number;
   startS: number;
   greenLightS: number | null;
+  cutOffLine: number | null;
   /** A valid 0-60 in this drive would be past the free allowance. */
   withheld: boolean;
 }

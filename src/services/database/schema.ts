@@ -35,6 +35,7 @@ const MIGRATIONS = [
     entry_speed_mps REAL NOT NULL,
     sensitivity TEXT NOT NULL,
     green_light_s REAL,
+    cut_off_line INTEGER,
     withheld INTEGER NOT NULL,
     recovered INTEGER NOT NULL DEFAULT 0,
     duration_ms INTEGER NOT NULL DEFAULT 0,

@@ -8,7 +8,7 @@ import { DEMO_LAUNCH_S, demoDrive } from '@/simulator/demo';
 
 import { optionsOf } from './ending';
 import { Listeners } from './Listeners';
-import { Session, type Pipeline } from './Session';
+import { Session, type FileNotes, type Pipeline } from './Session';
 import { StandbyRule } from './StandbyRule';
 import type { Recorder, RecorderSettings, RecorderStatus } from './types';
 
@@ -27,6 +27,7 @@ interface Turn {
 
 const IDLE: RecorderStatus = {
   source: null,
+  demoMode: null,
   demoSpeed: 1,
   drive: null,
   lastFinished: null,
@@ -87,13 +88,15 @@ export class DriveRecorder implements Recorder {
     this.syncPhone();
   };
 
-  readonly startDemo = (speed = 1): void => {
-    const { mode, entrySpeedMps } = this.settings;
+  readonly startDemo = (mode = this.settings.mode): void => {
+    const { entrySpeedMps } = this.settings;
     const readings = demoDrive(mode, { entrySpeedMps, seed: Date.now() % 2 ** 31 });
     const turn = this.beginTurn('demo');
-    this.setDemoSpeed(speed);
+    this.setStatus({ demoMode: mode });
     const source = createDemoSource(readings, () => this.status.demoSpeed);
-    void this.play(turn, source, this.settings).then(() => this.giveBack(turn, 'keep'));
+    void this.play(turn, source, { ...this.settings, mode }).then(() =>
+      this.giveBack(turn, 'keep'),
+    );
   };
 
   readonly setDemoSpeed = (demoSpeed: number): void => this.setStatus({ demoSpeed });
@@ -107,10 +110,11 @@ export class DriveRecorder implements Recorder {
     };
     try {
       onProgress(0);
-      const { greenLightS, ...named } = await checkRecording(file, onProgress, signal);
+      const { settings, cutOffLine } = await checkRecording(file, onProgress, signal);
+      const { greenLightS = null, ...named } = settings;
       if (signal.aborted) return 0;
       const source = createFileSource(file, { onProgress, untilSaved: () => writer.save() });
-      await this.play(turn, source, { ...this.settings, ...named }, greenLightS);
+      await this.play(turn, source, { ...this.settings, ...named }, { greenLightS, cutOffLine });
       this.giveBack(turn, 'keep');
       await writer.settled();
       return turn.session?.finishedCount ?? 0;
@@ -169,13 +173,13 @@ export class DriveRecorder implements Recorder {
     turn: Turn,
     source: ReadingSource,
     settings: RecorderSettings,
-    greenLightS: number | null = null,
+    fileNotes?: FileNotes,
   ): Promise<void> {
     const session: Session = new Session(turn.origin, settings, this.pipeline, () => {
       if (turn.origin !== 'file') this.publish(session);
       if (turn.origin === 'phone') this.syncPhone();
     });
-    session.setGreenLight(greenLightS);
+    if (fileNotes) session.takeFileNotes(fileNotes);
     Object.assign(turn, { session, source });
     return source.run(session, turn.abort.signal);
   }

@@ -6,6 +6,7 @@ import type { Reading } from '@/engine/readings';
 import type { DriveResult, Sample } from '@/engine/results';
 import { timesLaps, type DriveDetail, type DriveOrigin, type EngineValues } from '@/lib/model';
 import type { Database } from '@/services/database/Database';
+import type { DriveHeader } from '@/services/database/driveWrites';
 import { roundReading } from '@/services/database/packedReadings';
 import type { ReadingSink } from '@/services/sensors/types';
 
@@ -29,6 +30,9 @@ export interface Pipeline {
   engineValues(drive: { demo: boolean }): EngineValues | null;
 }
 
+/** What a file says beside its settings and readings. */
+export type FileNotes = Pick<DriveHeader, 'greenLightS' | 'cutOffLine'>;
+
 interface Recording {
   shown: ActiveDrive;
   draft: DriveDraft;
@@ -51,6 +55,7 @@ export class Session implements ReadingSink {
   private coursesRevision = 0;
   private hasNewSettings = false;
   private greenLightS: number | null = null;
+  private cutOffLine: number | null = null;
   private lastSaveS = -Infinity;
   private isClosed = false;
 
@@ -117,6 +122,11 @@ export class Session implements ReadingSink {
     // A jump start begins the run before the light's exact time is known.
     if (this.recording && timeS !== null) this.recording.draft.header.greenLightS = timeS;
     this.engine.setGreenLight(timeS);
+  }
+
+  takeFileNotes({ greenLightS, cutOffLine }: FileNotes): void {
+    this.cutOffLine = cutOffLine;
+    this.setGreenLight(greenLightS);
   }
 
   /** Ends the session. The drive in progress is finished and kept, or else thrown away. */
@@ -190,7 +200,7 @@ export class Session implements ReadingSink {
   }
 
   private beginDrive(startS: number, leadIn: readonly Reading[]): void {
-    const { origin, greenLightS } = this;
+    const { origin, greenLightS, cutOffLine } = this;
     const { policy, writer, newId } = this.pipeline;
     const options = optionsOf(this.engineOptions);
     const { mode } = options;
@@ -204,11 +214,12 @@ export class Session implements ReadingSink {
       startedAt: Date.now(),
       startS,
       greenLightS,
+      cutOffLine,
       withheld,
     });
     for (const reading of leadIn) draft.addReading(reading);
     writer.add(draft);
-    this.access = { dragRun: !withheld, laps: policy.mayTimeLaps() };
+    this.access = { dragRun: !withheld, laps: origin === 'demo' || policy.mayTimeLaps() };
     this.recording = { shown: { id, mode, startS, withheld }, draft, engineHistory: [] };
   }
 

@@ -5,7 +5,7 @@ import type { ChosenFile } from '@/services/sensors/types';
 
 /** The free and Pro rules. Each drive asks once, as it starts, so an expiry never interrupts it. */
 export interface RecorderPolicy {
-  /** Whether live laps are shown. They are stored either way. */
+  /** Whether a real drive's live laps are shown. They are stored either way. */
   mayTimeLaps(): boolean;
   /** Whether the next valid 0-60 is past the free allowance. Never asked for a demo drive. */
   withholdsNextZeroToSixty(): boolean;
@@ -29,6 +29,8 @@ export interface ActiveDrive {
 export interface RecorderStatus {
   /** Where readings come from now. Null when nothing runs. */
   source: DriveOrigin | null;
+  /** The mode of the demo that is playing, which need not be the cockpit's. */
+  demoMode: DriveMode | null;
   /** How many times faster than life a demo plays. */
   demoSpeed: number;
   drive: ActiveDrive | null;
@@ -60,8 +62,8 @@ export interface Recorder {
   startPhone(options: { motion: boolean }): void;
   /** Ends and saves the phone's drive, and turns GPS and motion off. */
   stopPhone(): void;
-  /** Plays the current mode's demo drive. */
-  startDemo(speed?: number): void;
+  /** Plays a mode's demo drive, by default the current mode's. */
+  startDemo(mode?: DriveMode): void;
   /** When a demo vehicle moves off, on the readings' clock. */
   readonly demoLaunchS: number;
   setDemoSpeed(speed: number): void;

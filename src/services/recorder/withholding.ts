@@ -1,5 +1,5 @@
 // Everything that leaves the recorder or the library passes through here, so this is the only
-// place that knows what a free user is not shown: lap times, and all that tells a withheld 0-60.
+// place that knows what a free user is not shown: real laps, and all that tells a withheld 0-60.
 
 import type { LiveFrame } from '@/engine/frames';
 import type { Measurement } from '@/engine/results';
@@ -62,12 +62,14 @@ function concealed(measurement: DriveMeasurement): DriveMeasurement {
 /** The duration goes too, since a run that lifts at 60 mph lasts about its 0-60. */
 export function shownDrive(drive: DriveDetail, isPro: boolean): DriveDetail {
   if (isPro) return { ...drive, withheld: false };
+  if (drive.origin === 'demo') return drive;
   if (!drive.withheld) return { ...drive, laps: [] };
   return { ...drive, durationMs: null, measurements: drive.measurements.map(concealed) };
 }
 
 export function shownListItem(item: DriveListItem, isPro: boolean): DriveListItem {
   if (isPro) return item.withheld ? { ...item, withheld: false } : item;
+  if (item.origin === 'demo') return item;
   if (!item.withheld) return item.lapCount > 0 ? { ...item, lapCount: 0, bestLapMs: null } : item;
   return {
     ...item,

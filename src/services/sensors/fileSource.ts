@@ -1,9 +1,4 @@
-import {
-  readRecording,
-  RecordingError,
-  type RecordingBatch,
-  type RecordingSettings,
-} from '@/engine/recording';
+import { readRecording, RecordingError, type RecordingBatch } from '@/engine/recording';
 import { UserFacingError } from '@/lib/errors';
 
 import type { ChosenFile, ReadingSource } from './types';
@@ -13,7 +8,9 @@ const WORK_SLICE_MS = 25;
 /** The share of the progress bar that checking the file takes. */
 const CHECK_SHARE = 0.15;
 
-export interface FileOptions {
+type FileCheck = Pick<RecordingBatch, 'settings' | 'cutOffLine'>;
+
+interface FileOptions {
   onProgress(share: number): void;
   /** Resolves when storage has caught up, which bounds the memory in use. */
   untilSaved(): Promise<void>;
@@ -44,16 +41,16 @@ export async function checkRecording(
   file: ChosenFile,
   onProgress: FileOptions['onProgress'],
   signal: AbortSignal,
-): Promise<RecordingSettings> {
+): Promise<FileCheck> {
   const turns = createTurnTaker();
-  let settings: RecordingSettings = {};
+  let check: FileCheck = { settings: {}, cutOffLine: null };
   for await (const batch of batchesOf(file)) {
     if (signal.aborted) break;
-    settings = batch.settings;
+    check = batch;
     onProgress(batch.progress * CHECK_SHARE);
     if (turns.isDue()) await turns.pause();
   }
-  return settings;
+  return check;
 }
 
 export function createFileSource(file: ChosenFile, options: FileOptions): ReadingSource {

@@ -189,7 +189,8 @@ describe('a demo', () => {
   test('keeps its track apart from a real one at the same place', async () => {
     recorder.configure({ mode: 'lap' });
     for (let visit = 0; visit < 2; visit++) {
-      recorder.startDemo(16);
+      recorder.startDemo();
+      recorder.setDemoSpeed(16);
       await jest.advanceTimersByTimeAsync(15_000);
     }
     await services.record(demoDrive('lap'), {});
@@ -232,6 +233,19 @@ describe('an opened recording', () => {
     expect(await library.driveList(true)).toMatchObject([
       { mode: 'brake', headline: { kind: 'brake', entrySpeedMps: 20 } },
     ]);
+  });
+
+  test('keeps all before a cut-off last line, and its drives name that line', async () => {
+    const lines = formatRecording(threeRuns).trimEnd().split('\n');
+    const whole = lines.join('\n');
+    const cut = whole.slice(0, whole.lastIndexOf('\n') + 4);
+    const cutOffLineOf = async (text) => {
+      expect(await recorder.openRecording(fileOf(text))).toBe(3);
+      return (await library.drive(recorder.getStatus().lastFinished.id, true)).cutOffLine;
+    };
+
+    expect(await cutOffLineOf(cut)).toBe(lines.length);
+    expect(await cutOffLineOf(whole)).toBeNull();
   });
 
   test('saves and counts nothing if a late line is faulty', async () => {

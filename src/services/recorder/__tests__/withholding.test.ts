@@ -105,3 +105,21 @@ test('Pro expiring during a drive does not take its live laps away', async () =>
   expect(frames.at(-1).lap).not.toBeNull();
   expect(services.recorder.getStatus().lastFinished.laps).toHaveLength(2);
 });
+
+test('a free user sees the laps of a demo, whatever the cockpit’s mode', async () => {
+  jest.useFakeTimers();
+  const { services, library, frames } = setUp({ runsLeft: 5 });
+  const { recorder } = services;
+  recorder.startDemo('lap');
+  recorder.setDemoSpeed(16);
+  expect(recorder.getStatus().demoMode).toBe('lap');
+  await jest.advanceTimersByTimeAsync(15_000);
+  jest.useRealTimers();
+
+  const { lastFinished, demoMode } = recorder.getStatus();
+  expect(demoMode).toBeNull();
+  expect(frames.some((frame) => frame.lap)).toBe(true);
+  expect(lastFinished.laps).toHaveLength(2);
+  expect((await library.drive(lastFinished.id, false)).laps).toEqual(lastFinished.laps);
+  expect(await library.driveList(false)).toMatchObject([{ mode: 'lap', lapCount: 2 }]);
+});
