@@ -27,7 +27,7 @@ const LAYERS = {
   navigation: ['lib', 'theme', 'components', 'hooks', 'features', 'screens'],
 };
 const PURE_LAYERS = ['engine', 'simulator'];
-const PURE_PACKAGES = ['papaparse', 'zod'];
+const PURE_PACKAGES = ['@exodus/bytes/.*', 'papaparse', 'zod'];
 
 const layerRules = Object.entries(LAYERS).map(([layer, allowed]) => {
   const patterns = [

@@ -25,4 +25,7 @@ jest.mock('expo-font', () => ({
   useFonts: () => [true, null],
 }));
 
+// Beside Node's Buffer, @exodus/bytes would take Expo's UTF-8-only decoder for Node's own.
+global.TextDecoder = require('node:util').TextDecoder;
+
 require('react-native-reanimated').setUpTests();

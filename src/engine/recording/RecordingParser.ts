@@ -6,14 +6,14 @@ import { parseHeader } from './header';
 import { RecordingError } from './RecordingError';
 import { RowDecoder } from './RowDecoder';
 import { parseSettingLine, type RecordingSettings } from './settings';
+import { TimeCheck } from './TimeCheck';
 
 /** These two refuse a file of another kind without reading it all. */
 const MOST_LINES_BEFORE_HEADER = 100;
 const LONGEST_LINE = 10_000;
 
 const NO_HEADER = `This is not a recording: no line names the columns (${COLUMNS.join(', ')}).`;
-const NOT_TEXT =
-  'This is not plain UTF-8 text. Unzip it if it is an archive, or save it as "CSV UTF-8".';
+const NOT_TEXT = 'This is not a CSV file. Unzip it if it is an archive, or save it as "CSV UTF-8".';
 
 /** Takes a recording's text in pieces of any size, and holds back only the unfinished line. */
 export class RecordingParser {
@@ -22,10 +22,10 @@ export class RecordingParser {
   /** The last line's number, if the file ended in the middle of it. */
   cutOffLine: number | null = null;
 
+  private readonly times = new TimeCheck();
   private rows: RowDecoder | null = null;
   private unfinished = '';
   private line = 0;
-  private hasFix = false;
   private hasShortRows = false;
 
   push(piece: string): Reading[] {
@@ -37,31 +37,35 @@ export class RecordingParser {
     const readings = lastBreak < 0 ? [] : this.parseLines(text.slice(0, lastBreak));
     this.unfinished = text.slice(lastBreak + 1) + heldBack;
     if (this.unfinished.length > LONGEST_LINE) this.checkLine(this.unfinished, this.line + 1);
-    return readings;
+    return this.checked(readings);
   }
 
   end(): Reading[] {
     const readings = this.unfinished.endsWith('\r') ? this.push('\n') : this.parseLastLine();
     if (this.rows === null) throw new RecordingError(NO_HEADER);
-    if (!this.hasFix) throw new RecordingError('The recording holds no GPS fix to time.');
+    this.times.conclude();
     return readings;
   }
 
   /** A line with no line break may have been cut off. It was if it is faulty or the first short one. */
   private parseLastLine(): Reading[] {
-    const { rows, unfinished, hasShortRows, hasFix } = this;
+    const { rows, unfinished, hasShortRows } = this;
     if (unfinished === '' && this.line === 0) throw new RecordingError('The file is empty.');
     if (rows === null || unfinished.trim() === '') return this.parseLines(unfinished);
     const lastLine = this.line + 1;
     try {
       const readings = this.parseLines(unfinished);
-      if (hasShortRows || !this.hasShortRows) return readings;
+      if (hasShortRows || !this.hasShortRows) return this.checked(readings);
     } catch (error) {
       if (!(error instanceof RecordingError)) throw error;
     }
-    this.hasFix = hasFix;
     this.cutOffLine = lastLine;
     return [];
+  }
+
+  private checked(readings: Reading[]): Reading[] {
+    for (const reading of readings) this.times.add(reading);
+    return readings;
   }
 
   private parseLines(text: string): Reading[] {
@@ -101,7 +105,6 @@ export class RecordingParser {
       rows.decode(cells, this.line, readings);
       this.hasShortRows ||= cells.length < cellCount && readings.length > countBefore;
     });
-    this.hasFix ||= readings.some((reading) => reading.kind === 'fix');
     return readings;
   }
 

@@ -1,3 +1,5 @@
+import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
+
 import type { Reading } from '../readings';
 import { RecordingError } from './RecordingError';
 import { RecordingParser } from './RecordingParser';
@@ -23,7 +25,7 @@ export interface RecordingBatch extends Recording {
 
 export interface RecordingFile {
   sizeBytes: number;
-  /** Pieces of any size. None is asked for if the file is too large. */
+  /** Pieces of two bytes or more. None is asked for if the file is too large. */
   chunks: AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
 }
 
@@ -40,7 +42,7 @@ function checkSize(sizeBytes: number): void {
 export async function* readRecording(file: RecordingFile): AsyncGenerator<RecordingBatch> {
   checkSize(file.sizeBytes);
   const parser = new RecordingParser();
-  const decoder = new TextDecoder();
+  let decoder: InstanceType<typeof TextDecoder> | undefined;
   let readBytes = 0;
   for await (const chunk of file.chunks) {
     for (let start = 0; start < chunk.length; start += BATCH_BYTES) {
@@ -48,6 +50,7 @@ export async function* readRecording(file: RecordingFile): AsyncGenerator<Record
       readBytes += bytes.length;
       // A pipe has no size to check beforehand.
       checkSize(readBytes);
+      decoder ??= new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8');
       const readings = parser.push(decoder.decode(bytes, { stream: true }));
       if (readings.length === 0) continue;
       const progress = Math.min(1, readBytes / file.sizeBytes);

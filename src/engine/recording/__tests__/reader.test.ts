@@ -37,6 +37,10 @@ const MOTION: Motion = {
 const lines = (...rows: string[]) => `${rows.join('\n')}\n`;
 const afterFix = (row: string) => lines(HEADER, FIX_ROW, '', row, MOTION_ROW);
 const fileOf = (bytes: Uint8Array): RecordingFile => ({ sizeBytes: bytes.length, chunks: [bytes] });
+const fixesAt = (timeOf: (i: number) => number) =>
+  Buffer.from(
+    formatRecording(Array.from({ length: 50 }, (_, i) => ({ ...FIX, timeS: timeOf(i) }))),
+  );
 
 async function batchesOf(file: RecordingFile) {
   const batches = [];
@@ -98,6 +102,20 @@ describe('a recording may have', () => {
     expect(parseRecording(text).readings).toEqual(readings);
   });
 
+  test('whole seconds, if it has a fix a second', async () => {
+    const batches = await batchesOf(fileOf(fixesAt((i) => i)));
+    expect(batches.flatMap((batch) => batch.readings)).toHaveLength(50);
+  });
+
+  test.each(['little', 'big'])('UTF-16 text, %s-endian', async (order) => {
+    const text = lines('\uFEFF# mode: lap', HEADER, FIX_ROW).replaceAll(',', '\t');
+    const bytes = Buffer.from(text, 'utf16le');
+    if (order === 'big') bytes.swap16();
+    const chunks = [bytes.subarray(0, 3), bytes.subarray(3)];
+    const [batch] = await batchesOf({ sizeBytes: bytes.length, chunks });
+    expect(batch).toMatchObject({ settings: { mode: 'lap' }, readings: [FIX] });
+  });
+
   test('a last line that is cut off', () => {
     const { readings, cutOffLine } = parseRecording(`${lines(HEADER, FIX_ROW)}2.5,48.25,-3.1`);
     expect({ readings, cutOffLine }).toEqual({ readings: [FIX], cutOffLine: 3 });
@@ -139,7 +157,9 @@ test.each([
   ['rows without a header', Buffer.from(lines(FIX_ROW).repeat(500)), 'no line names the columns'],
   ['motion alone', Buffer.from(lines(HEADER, MOTION_ROW)), 'no GPS fix'],
   ['an archive', gzipSync(lines(HEADER, FIX_ROW)), 'Unzip it'],
-  ['UTF-16', Buffer.from(lines(HEADER, FIX_ROW), 'utf16le'), 'save it as "CSV UTF-8"'],
+  ['UTF-16 without its mark', Buffer.from(lines(HEADER, FIX_ROW), 'utf16le'), '"CSV UTF-8"'],
+  ['time in milliseconds', fixesAt((i) => 1.79e12 + 100 * i), 'at least 100 apart in time_s'],
+  ['time that lost its decimals', fixesAt((i) => Math.round(1.79e9 + i / 10)), 'whole seconds'],
   ['one endless line', Buffer.alloc(500_000, 'x'), 'Line 1: it is over 10000 characters long'],
 ])('%s is refused', async (_name, bytes, cause) => {
   await expect(batchesOf(fileOf(bytes))).rejects.toThrow(cause);
