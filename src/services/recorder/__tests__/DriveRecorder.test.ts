@@ -238,7 +238,7 @@ describe('an opened recording', () => {
   test('keeps all before a cut-off last line, and its drives name that line', async () => {
     const lines = formatRecording(threeRuns).trimEnd().split('\n');
     const whole = lines.join('\n');
-    const cut = whole.slice(0, whole.lastIndexOf('\n') + 4);
+    const cut = whole.slice(0, whole.lastIndexOf(','));
     const cutOffLineOf = async (text) => {
       expect(await recorder.openRecording(fileOf(text))).toBe(3);
       return (await library.drive(recorder.getStatus().lastFinished.id, true)).cutOffLine;
