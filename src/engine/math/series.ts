@@ -41,6 +41,12 @@ export function integral({ timesS, values }: Series): Series {
   return { timesS, values: sums };
 }
 
+/** `series` plus `weight` times `offsets`, at the times of the first. */
+export const shifted = ({ timesS, values }: Series, offsets: Series, weight = 1): Series => ({
+  timesS,
+  values: values.map((value, i) => value + weight * valueAt(offsets, timesS[i])),
+});
+
 /** When the series first rises through `level`, or null if it never does. */
 export function timeOfReaching({ timesS, values }: Series, level: number): number | null {
   const i = values.findIndex((value) => value >= level);

@@ -1,5 +1,13 @@
 import { clamp } from '../../math/scalar';
-import { integral, slopeAt, steps, stretchAt, valueAt, type Series } from '../../math/series';
+import {
+  integral,
+  shifted,
+  slopeAt,
+  steps,
+  stretchAt,
+  valueAt,
+  type Series,
+} from '../../math/series';
 import type { MotionUse, Sample } from '../../results';
 import { motionUseOf } from '../../drives/DriveReport';
 import type { Fix } from '../../readings';
@@ -10,6 +18,7 @@ import { STATE } from './model';
 import type { Onset } from './onset';
 import type { Path } from './path';
 import type { Pass } from './refine';
+import { rippleOn } from './ripple';
 import type { RunWindow } from './window';
 
 /** Stored G values are means over this much time each way. */
@@ -44,8 +53,12 @@ export class RunFit {
       timesS: timesS.slice(0, count),
       values: values.slice(0, count),
     });
-    this.speedMps = cut(pass.guess.speedMps);
-    this.distanceM = cut(pass.guess.distanceM);
+    const { sensed } = pass.problem.carrier;
+    const speedMps = cut(pass.guess.speedMps);
+    const distanceM = cut(pass.guess.distanceM);
+    const rippleMps = sensed && rippleOn(speedMps, sensed.speedVariance);
+    this.speedMps = rippleMps ? shifted(speedMps, rippleMps, -1) : speedMps;
+    this.distanceM = rippleMps ? shifted(distanceM, integral(rippleMps), -1) : distanceM;
   }
 
   get path(): Path {

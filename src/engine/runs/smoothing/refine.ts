@@ -1,5 +1,5 @@
 import { clamp } from '../../math/scalar';
-import { steps, valueAt, type Series } from '../../math/series';
+import { shifted, steps, type Series } from '../../math/series';
 import type { Carrier } from './carrier';
 import { buildEpochs, STATE, type Guess, type NoiseKind, type Problem } from './model';
 import { smooth, type Smoothed } from './smoother';
@@ -58,10 +58,6 @@ export function refine(problem: Problem, guess: Guess, priors: Priors): Pass {
     timesS: epochsS,
     values: smoothed.states.map((values) => values[state]),
   });
-  const corrected = ({ timesS, values }: Series, errors: Series): Series => ({
-    timesS,
-    values: values.map((value, i) => value + valueAt(errors, timesS[i])),
-  });
   const lag = (name: 'speedLagS' | 'positionLagS'): number =>
     clamp(guess[name] + smoothed.states[0][STATE[name]], -LAG.longestS, LAG.longestS);
 
@@ -78,8 +74,8 @@ export function refine(problem: Problem, guess: Guess, priors: Priors): Pass {
     problem,
     smoothed,
     guess: {
-      speedMps: corrected(carrier.speedMps, trace(STATE.speedMps)),
-      distanceM: corrected(carrier.distanceM, trace(STATE.distanceM)),
+      speedMps: shifted(carrier.speedMps, trace(STATE.speedMps)),
+      distanceM: shifted(carrier.distanceM, trace(STATE.distanceM)),
       pathOffsetM: trace(STATE.pathOffsetM),
       speedLagS: lag('speedLagS'),
       positionLagS: lag('positionLagS'),

@@ -127,3 +127,13 @@ export const FIT = {
   worstSpeedScatterMps: 1.5,
   worstPositionScatterM: 8,
 };
+
+export const RIPPLE = {
+  stepS: 0.1,
+  /** In steps each way: the most that one parabola spans, and the span of a sudden change. */
+  longestReach: 30,
+  bendReach: 3,
+  /** A bend is sudden when it passes this jerk by this many noise levels. */
+  smoothJerkMps3: 0.3,
+  bendSigmas: 3.5,
+};
