@@ -8,6 +8,8 @@ interface ClockLinkOptions {
   windowS: number;
   /** A larger change is one of the clocks jumping, and is followed at once. */
   jumpS: number;
+  /** Readings that come after a silence can have waited this long, with no clock having jumped. */
+  longestDelayS: number;
   /** The first readings can be stale, so this many set the offset freely. */
   warmUpReadings: number;
 }
@@ -23,27 +25,32 @@ export class ClockLink {
   private windowStartS = -Infinity;
   private leastDelayS = Infinity;
   private earlierLeastDelayS = Infinity;
+  /** A jump upward may have been a backlog, so the offset is let down again as that drains. */
+  private mayFall = false;
 
   constructor(private readonly options: ClockLinkOptions) {}
 
   /** While `steady`, the offset only creeps, so that the sensor's own intervals are kept. */
   observe(stampS: number, arrivalS: number, steady: boolean): void {
-    const { windowS, jumpS, warmUpReadings } = this.options;
+    const { windowS, jumpS, longestDelayS, warmUpReadings } = this.options;
+    const delayS = arrivalS - stampS;
     const sinceLastS = Math.abs(arrivalS - this.lastArrivalS);
     if (Math.abs(arrivalS - this.windowStartS) >= windowS) {
-      this.earlierLeastDelayS = sinceLastS < windowS ? this.leastDelayS : Infinity;
+      const hasSlept = sinceLastS >= windowS && delayS - this.leastDelayS > longestDelayS;
+      this.earlierLeastDelayS = hasSlept ? Infinity : this.leastDelayS;
       this.leastDelayS = Infinity;
       this.windowStartS = arrivalS;
     }
     this.lastArrivalS = arrivalS;
-    this.leastDelayS = Math.min(this.leastDelayS, arrivalS - stampS);
+    this.leastDelayS = Math.min(this.leastDelayS, delayS);
 
     const targetS = Math.min(this.leastDelayS, this.earlierLeastDelayS);
     const slewS = MAX_STEADY_SLEW * sinceLastS;
-    const isWarm = ++this.readings > warmUpReadings;
+    const isHeld = ++this.readings > warmUpReadings && steady;
+    this.mayFall = isHeld && (this.mayFall || targetS - this.offsetS >= jumpS);
     this.offsetS =
-      steady && isWarm && Math.abs(targetS - this.offsetS) < jumpS
-        ? clamp(targetS, this.offsetS - slewS, this.offsetS + slewS)
+      isHeld && Math.abs(targetS - this.offsetS) < jumpS
+        ? clamp(targetS, this.mayFall ? -Infinity : this.offsetS - slewS, this.offsetS + slewS)
         : targetS;
   }
 

@@ -19,7 +19,12 @@ const altitudeOf = ({ altitude, altitudeAccuracy }: LocationObjectCoords): numbe
 
 /** Makes one series of fixes from the two channels, which both deliver most of them. */
 export class FixMerger {
-  private readonly clock = new ClockLink({ windowS: 15, jumpS: 10, warmUpReadings: 5 });
+  private readonly clock = new ClockLink({
+    windowS: 15,
+    jumpS: 10,
+    longestDelayS: 40,
+    warmUpReadings: 5,
+  });
   private readonly seen = new Map<number, { channel: LocationChannel; altM: number | null }>();
   private previous: LocationObject | null = null;
   /** On iOS the task's altitude is ellipsoidal and the watcher's is above sea level. */

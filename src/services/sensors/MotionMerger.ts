@@ -40,7 +40,12 @@ class RunningMean {
 
 /** Joins the accelerometer's and the gyroscope's separate events into the engine's readings. */
 export class MotionMerger {
-  private readonly clock = new ClockLink({ windowS: 3, jumpS: 1, warmUpReadings: 200 });
+  private readonly clock = new ClockLink({
+    windowS: 3,
+    jumpS: 1,
+    longestDelayS: 10,
+    warmUpReadings: 200,
+  });
   private readonly acceleration = new RunningMean();
   private readonly rotation = new RunningMean();
   private lastRotation: AxisReading | null = null;

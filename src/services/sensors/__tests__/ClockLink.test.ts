@@ -8,7 +8,7 @@ function observe(link, delaysS, { fromS = 0, steady = false, stampOriginS = 5000
   return link.timeS(stampOriginS);
 }
 
-const newLink = () => new ClockLink({ windowS: 5, jumpS: 2, warmUpReadings: 2 });
+const newLink = () => new ClockLink({ windowS: 5, jumpS: 2, longestDelayS: 20, warmUpReadings: 2 });
 
 test('the least delayed reading sets the offset', () => {
   expect(observe(newLink(), [0.3, 0.05, 0.9, 0.2])).toBeCloseTo(0.05, 6);
@@ -42,4 +42,12 @@ test.each([3600, -3600])('a jump of %d s is followed within two windows', (jumpS
 
   const jumped = { fromS: 2, steady: true, stampOriginS: 5000 + jumpS };
   expect(observe(link, Array(10).fill(0.1), jumped)).toBeCloseTo(0.1, 6);
+});
+
+test('a backlog that lasts long enough to pass for a jump leaves no error behind', () => {
+  const link = newLink();
+  const draining = [4.3, 3.6, 2.9, 2.2, 1.5, 0.8, 0.1];
+  const delaysS = [0.1, 0.1, ...Array(12).fill(5), ...draining];
+
+  expect(observe(link, delaysS, { steady: true })).toBeCloseTo(0.1, 2);
 });

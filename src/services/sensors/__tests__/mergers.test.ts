@@ -55,6 +55,16 @@ describe('fixes', () => {
     expect(fixes.map((fix) => fix.headingDeg)).toEqual([null, null, null]);
   });
 
+  test('fixes that are handed over late, one by one, keep their own times', () => {
+    const merger = new FixMerger(true);
+    const timesS = Array.from({ length: 60 }, (_, second) => {
+      const arrivalS = second < 10 ? second : Math.max(second, 35);
+      return merger.add([location(second)], 'task', arrivalS, second > 5)[0].timeS;
+    });
+
+    timesS.forEach((timeS, second) => expect(timeS).toBeCloseTo(second, 2));
+  });
+
   test('the task’s altitude is unknown until a fix from both channels gives its datum', () => {
     const merger = new FixMerger(false);
     const fromTask = (second) => merger.add([location(second, { altitude: 147 })], 'task', 9, true);
@@ -94,6 +104,27 @@ describe('motion', () => {
 
     expect(readings).toHaveLength(49);
     expect(new Set(readings.map((reading) => reading.az))).toEqual(new Set([GRAVITY_MPS2]));
+  });
+
+  test.each([
+    ['the app stalls for 3.5 s', { silentFromS: 13.5, stallFromS: 10, stallToS: 13.5 }],
+    [
+      'the app is busy for 1.4 s as a locked phone’s sensors come back',
+      { silentFromS: 10, stallFromS: 600, stallToS: 601.4 },
+    ],
+  ])('readings keep their own times when %s', (_when, { silentFromS, stallFromS, stallToS }) => {
+    const merger = new MotionMerger(1);
+    const errorsS = [];
+    for (let step = 0; step < (stallToS + 10) * 100; step++) {
+      const takenS = step / 100;
+      if (takenS >= silentFromS && takenS < stallFromS) continue;
+      const arrivalS = takenS < stallFromS ? takenS : Math.max(takenS, stallToS);
+      const acceleration = { x: 0, y: 0, z: 1, timestamp: 7000 + takenS };
+      const reading = merger.addAcceleration(acceleration, arrivalS, takenS > 5);
+      if (reading) errorsS.push(Math.abs(reading.timeS - takenS));
+    }
+
+    expect(errorsS.reduce((a, b) => Math.max(a, b))).toBeLessThan(0.011);
   });
 
   test('a gyroscope that has gone silent is unknown, not its last value', () => {
