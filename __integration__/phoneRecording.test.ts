@@ -9,7 +9,7 @@ import { registerLocationTask } from '@/services/sensors/locationTask';
 import { pickRecording } from '@/services/sensors/pickRecording';
 import { brakeRun, demoSimulation, dragRun, repeat, simulate, wait } from '@/simulator';
 
-import { fakePhone } from './support/fakePhone';
+import { fakePhone, GEOID_HEIGHT_M } from './support/fakePhone';
 
 const PRO = {
   mayTimeLaps: () => true,
@@ -97,7 +97,7 @@ describe.each(['ios', 'android'])('on %s', (system) => {
     stored.slice(10).forEach((fix, index) => {
       const original = sent[index + 10];
       expect(fix.timeS - stored[10].timeS).toBeCloseTo(original.timeS - sent[10].timeS, 2);
-      expect(fix.altM).toBeCloseTo(original.altM, 1);
+      expect(fix.altM).toBeCloseTo(original.altM + (system === 'ios' ? GEOID_HEIGHT_M : 0), 1);
     });
     expect(drive.motionUse).toBe(system === 'android' ? 'partial' : 'full');
     const [direct] = replay(readings, { mode: 'lap' }).drives;
@@ -172,6 +172,14 @@ describe.each(['ios', 'android'])('on %s', (system) => {
     ]);
     expect(fakePhone.watchers.size).toBe(1);
     expect(fakePhone.taskOptions).not.toBeNull();
+  });
+
+  test('an error from the location task is passed over', async () => {
+    await switchOn({ mode: 'drag' });
+    const error = { code: 0, message: 'kCLErrorDomain' };
+
+    await expect(fakePhone.task({ data: {}, error })).resolves.toBeUndefined();
+    expect(fakePhone.isGpsRunning).toBe(true);
   });
 
   describe('GPS goes off', () => {

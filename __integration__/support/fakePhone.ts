@@ -7,7 +7,7 @@ import { fakeStorage } from './fakeStorage';
 const BOOT_CLOCK_S = 81_234.5;
 const FIX_DELAY_S = 0.08;
 /** How far iOS's ellipsoidal altitude lies above sea level here. */
-const GEOID_HEIGHT_M = 47;
+export const GEOID_HEIGHT_M = 47;
 
 const freshState = () => ({
   /** 'undetermined', 'granted', 'approximate' or 'denied'. */

@@ -1,4 +1,5 @@
 import type { LocationObject, LocationObjectCoords } from 'expo-location';
+import type { PlatformOSType } from 'react-native';
 
 import { LocalPlane } from '@/engine/math/LocalPlane';
 import type { Fix } from '@/engine/readings';
@@ -10,6 +11,14 @@ import type { LocationChannel } from './types';
 const REMEMBERED_FIXES = 600;
 /** A position that moves faster than this is not a standstill's drift. */
 const CLEARLY_MOVING_MPS = 3;
+/** Where the task is the main channel, the watcher stands in once it has been silent this long. */
+const TASK_SILENCE_S = 1.5;
+
+interface Sighting {
+  channel: LocationChannel;
+  altM: number | null;
+  wasTaken: boolean;
+}
 
 const known = (value: number | null): number | null =>
   value !== null && value >= 0 ? value : null;
@@ -25,13 +34,17 @@ export class FixMerger {
     longestDelayS: 40,
     warmUpReadings: 5,
   });
-  private readonly seen = new Map<number, { channel: LocationChannel; altM: number | null }>();
+  private readonly seen = new Map<number, Sighting>();
+  private readonly mainChannel: LocationChannel;
   private previous: LocationObject | null = null;
+  private taskArrivalS = -Infinity;
   /** On iOS the task's altitude is ellipsoidal and the watcher's is above sea level. */
-  private taskAboveWatcherM: number | null = null;
+  private mainAboveOtherM: number | null = null;
 
-  /** `zeroIsUnknown` is for Android, which reports a missing speed or heading as 0. */
-  constructor(private readonly zeroIsUnknown: boolean) {}
+  constructor(private readonly system: PlatformOSType) {
+    // iOS may snap the watcher's fixes to roads, and only the task can be told not to.
+    this.mainChannel = system === 'ios' ? 'task' : 'watcher';
+  }
 
   add(
     locations: readonly LocationObject[],
@@ -39,33 +52,39 @@ export class FixMerger {
     arrivalS: number,
     steady: boolean,
   ): Fix[] {
+    if (channel === 'task') this.taskArrivalS = arrivalS;
+    const isSpare =
+      this.mainChannel === 'task' &&
+      channel === 'watcher' &&
+      Math.abs(arrivalS - this.taskArrivalS) < TASK_SILENCE_S;
     const fresh = locations
       // A negative accuracy is how iOS says that the position is not one.
-      .filter((location) => (location.coords.accuracy ?? 0) >= 0 && this.isNew(location, channel))
+      .filter(({ coords }) => (coords.accuracy ?? 0) >= 0)
+      .filter((location) => this.takes(location, channel, isSpare))
       .sort((a, b) => a.timestamp - b.timestamp);
     if (fresh.length === 0) return [];
     this.clock.observe(fresh[fresh.length - 1].timestamp / 1000, arrivalS, steady);
     return fresh.map((location) => this.toFix(location, channel));
   }
 
-  private isNew({ timestamp, coords }: LocationObject, channel: LocationChannel): boolean {
-    const key = Math.round(timestamp);
-    const altM = altitudeOf(coords);
+  /** Each fix is taken once. Its twin from the other channel tells how their altitudes differ. */
+  private takes(location: LocationObject, channel: LocationChannel, isSpare: boolean): boolean {
+    const key = Math.round(location.timestamp);
+    const altM = altitudeOf(location.coords);
     const twin = this.seen.get(key);
-    if (twin) {
-      if (twin.channel !== channel && twin.altM !== null && altM !== null) {
-        this.taskAboveWatcherM = channel === 'task' ? altM - twin.altM : twin.altM - altM;
-      }
-      return false;
+    if (twin && twin.channel !== channel && twin.altM !== null && altM !== null) {
+      this.mainAboveOtherM = channel === this.mainChannel ? altM - twin.altM : twin.altM - altM;
     }
-    this.seen.set(key, { channel, altM });
+    if (twin?.wasTaken) return false;
+    this.seen.set(key, { channel, altM, wasTaken: !isSpare });
     if (this.seen.size > REMEMBERED_FIXES) this.seen.delete(this.seen.keys().next().value!);
-    return true;
+    return !isSpare;
   }
 
   private toFix(location: LocationObject, channel: LocationChannel): Fix {
     const { latitude, longitude, speed, heading, accuracy } = location.coords;
-    const lacksHeading = this.zeroIsUnknown && heading === 0;
+    // Android reports a missing speed or heading as 0.
+    const lacksHeading = this.system === 'android' && heading === 0;
     const lacksSpeed = lacksHeading && speed === 0 && this.hasClearlyMoved(location);
     this.previous = location;
     return {
@@ -73,16 +92,16 @@ export class FixMerger {
       timeS: this.clock.timeS(location.timestamp / 1000),
       lat: latitude,
       lon: longitude,
-      altM: this.onWatcherDatum(altitudeOf(location.coords), channel),
+      altM: this.onMainDatum(altitudeOf(location.coords), channel),
       speedMps: lacksSpeed ? null : known(speed),
       headingDeg: lacksHeading ? null : known(heading),
       hAccM: accuracy || null,
     };
   }
 
-  private onWatcherDatum(altM: number | null, channel: LocationChannel): number | null {
-    if (altM === null || channel === 'watcher') return altM;
-    return this.taskAboveWatcherM === null ? null : altM - this.taskAboveWatcherM;
+  private onMainDatum(altM: number | null, channel: LocationChannel): number | null {
+    if (altM === null || channel === this.mainChannel) return altM;
+    return this.mainAboveOtherM === null ? null : altM + this.mainAboveOtherM;
   }
 
   private hasClearlyMoved({ coords, timestamp }: LocationObject): boolean {

@@ -59,9 +59,10 @@ export function stopLocationTask(): Promise<void> {
 
 /** Called as the bundle loads, since the system can run the task with no screen mounted. */
 export function registerLocationTask(): void {
-  defineTask<{ locations: LocationObject[] } | null>(TASK_NAME, async ({ data }) => {
+  // After an error, such as a moment with no position, the data holds no locations.
+  defineTask<{ locations?: LocationObject[] } | null>(TASK_NAME, async ({ data }) => {
     if (!listener) await stopLocationTask();
-    else if (data) listener(data.locations, 'task');
+    else if (data?.locations) listener(data.locations, 'task');
   });
   // The task outlives an app that was killed while it ran.
   void stopLocationTask();

@@ -20,7 +20,7 @@ export function createPhoneSource({ motion, onProblem }: PhoneOptions): ReadingS
       // In the background deliveries are late, which says nothing about the clocks.
       const isSteady = (): boolean => !sink.mayAdjustClock() || !foreground.isActive();
 
-      const fixes = new FixMerger(Platform.OS === 'android');
+      const fixes = new FixMerger(Platform.OS);
       feedLocations(
         (locations, channel) => sink.receive(fixes.add(locations, channel, nowS(), isSteady())),
         onProblem,

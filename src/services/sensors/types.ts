@@ -25,7 +25,7 @@ export interface PhoneOptions {
   onProblem(message: string | null): void;
 }
 
-/** The watcher is quick but stops with the screen. The task is late but goes on. */
+/** The watcher stops with the screen. The task goes on, and on Android is late. */
 export type LocationChannel = 'watcher' | 'task';
 
 export type LocationListener = (
