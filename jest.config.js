@@ -1,5 +1,5 @@
 const PURE_FOLDERS = ['src/engine', 'src/simulator', 'tools'];
-const ES_MODULE_PACKAGES = ['d3-', 'internmap', '@exodus/bytes'];
+const ES_MODULE_PACKAGES = ['d3-', 'internmap', '@exodus/bytes', 'p-limit', 'yocto-queue'];
 const APP_PACKAGES_TO_TRANSFORM = [
   ...ES_MODULE_PACKAGES,
   'react-native',
