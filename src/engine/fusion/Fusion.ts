@@ -6,10 +6,11 @@ import type { Fix } from '../readings';
 import type { Estimate } from './estimate';
 import { GpsTracker } from './GpsTracker';
 import { alignAtRest, alignOnTheMove } from './inertial/alignment';
+import { FixPool } from './inertial/FixPool';
 import { InertialFilter } from './inertial/InertialFilter';
 import { Receiver } from './inertial/Receiver';
 import { MotionWindow } from './MotionWindow';
-import { ALIGNMENT, CALIBRATION, MOTION } from './tuning';
+import { ALIGNMENT, CALIBRATION, GPS_AIDING, MOTION } from './tuning';
 
 /**
  * The vehicle's state from what has arrived so far. The inertial filter gives it whenever it can
@@ -20,6 +21,7 @@ export class Fusion {
   calibrationProgress = 0;
   private readonly gps = new GpsTracker();
   private readonly motion = new MotionWindow();
+  private readonly pool = new FixPool(GPS_AIDING.speedPoolS);
   private readonly receiver = new Receiver();
   private filter: InertialFilter | null = null;
   private recentFixes: Fix[] = [];
@@ -29,8 +31,10 @@ export class Fusion {
 
   constructor(public mode: DriveMode) {}
 
-  addFix(fix: Fix): void {
-    this.gps.addFix(fix);
+  addFix(received: Fix): void {
+    this.gps.addFix(received);
+    const fix = this.pool.add(received);
+    if (!fix) return;
     this.recentFixes.push(fix);
     while (this.recentFixes[0].timeS < fix.timeS - ALIGNMENT.windowS) this.recentFixes.shift();
     if (!this.hasMotionAt(fix.timeS)) return;

@@ -103,6 +103,9 @@ export const NAVIGATOR = {
 };
 
 export const GPS_AIDING = {
+  /** Fixes closer together than this are averaged. */
+  speedPoolS: 0.18,
+  placePoolS: 0.55,
   speedLagS: 0.6,
   speedLagSigmaS: 0.5,
   positionLagSigmaS: 0.2,

@@ -29,7 +29,8 @@ export class MotionAverager {
   add(motion: GyroMotion): void {
     const previous = this.last ?? { ...motion, timeS: motion.timeS - 0.01 };
     const halfS = (motion.timeS - previous.timeS) / 2;
-    const [force, turnRate] = [forceOf(motion), turnRateOf(motion)];
+    const force = forceOf(motion);
+    const turnRate = turnRateOf(motion);
     this.impulse = plusScaled(this.impulse, plus(force, forceOf(previous)), halfS);
     this.turn = plusScaled(this.turn, plus(turnRate, turnRateOf(previous)), halfS);
     this.forces = plus(this.forces, force);

@@ -27,11 +27,13 @@ export function gpsFaultBetween(
 
 /** The same rule for a run under way, whose next fix may simply not have arrived. */
 export class LiveValidity {
-  private fixes: Fix[] = [];
+  private readonly fixes: Fix[] = [];
+  private judgedS = -Infinity;
   private fault: InvalidReason | null = null;
 
   addFix(fix: Fix): void {
-    this.fixes = [...this.fixes.filter((old) => old.timeS > fix.timeS - VALIDITY.gpsGoneS), fix];
+    this.fixes.push(fix);
+    while (this.fixes[0].timeS <= fix.timeS - VALIDITY.gpsGoneS) this.fixes.shift();
   }
 
   reset(): void {
@@ -43,9 +45,12 @@ export class LiveValidity {
   }
 
   faultSince(startS: number, timeS: number): InvalidReason | null {
-    const lastFixS = timeS - this.silenceS(timeS);
+    const lastFixS = this.fixes.at(-1)?.timeS ?? timeS;
     const fromS = Math.max(startS, this.fixes[0]?.timeS ?? startS);
-    if (lastFixS > fromS) this.fault ??= gpsFaultBetween(this.fixes, fromS, lastFixS);
+    if (lastFixS > Math.max(fromS, this.judgedS)) {
+      this.judgedS = lastFixS;
+      this.fault ??= gpsFaultBetween(this.fixes, fromS, lastFixS);
+    }
     return this.fault ?? (this.silenceS(timeS) > VALIDITY.liveGapS ? 'fix_gap' : null);
   }
 }

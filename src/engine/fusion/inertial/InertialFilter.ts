@@ -7,6 +7,7 @@ import type { Estimate } from '../estimate';
 import type { MotionWindow } from '../MotionWindow';
 import { CALIBRATION, G_METER, GPS_AIDING, GPS_QUALITY, STILL_SPEED_MPS } from '../tuning';
 import type { Compass } from './Compass';
+import { FixPool } from './FixPool';
 import { GSmoother } from './GSmoother';
 import { LeanGauge } from './LeanGauge';
 import { Mount } from './Mount';
@@ -28,6 +29,8 @@ export class InertialFilter {
   private readonly lean: LeanGauge;
   private readonly along = new GSmoother();
   private readonly rightward = new GSmoother();
+  private readonly places = new FixPool(GPS_AIDING.placePoolS);
+  private sidewaysMissMps = 0;
   private leanRad = 0;
   private allowsForRoughness = false;
   private lastFixS: number;
@@ -95,7 +98,7 @@ export class InertialFilter {
   }
 
   addFix(fix: Fix): void {
-    const { navigator, speeds, positions, still } = this;
+    const { navigator, speeds, still } = this;
     const stillMps = this.receiver.isRough ? CALIBRATION.stillReportMps : STILL_SPEED_MPS;
     const reportsStill = (fix.speedMps ?? Infinity) < stillMps;
     this.reportedStillSinceS = reportsStill ? (this.reportedStillSinceS ?? fix.timeS) : null;
@@ -105,16 +108,13 @@ export class InertialFilter {
     // A repeat starts no disagreement, but it does keep one up, as a steady speed would.
     const isStale = !reportsStill && fix.speedMps === this.reportedMps && !this.disagreement;
     this.reportedMps = fix.speedMps;
-    let missMps = still ? fix.speedMps : speeds.addSpeed(fix);
+    const missMps = still ? fix.speedMps : speeds.addSpeed(fix);
     navigator.settle();
-    if (!positions.compass) positions.findNorth(fix, speeds.lagS, still);
-    if (positions.compass && !still) {
-      const sidewaysMps = speeds.addHeading(fix, positions.compass);
-      if (missMps !== null) missMps = Math.hypot(missMps, sidewaysMps ?? 0);
-    }
-    positions.addPosition(fix);
-    navigator.settle();
-    if (missMps !== null && !isStale) this.judge(fix.timeS, Math.abs(missMps));
+    const place = this.places.add(fix);
+    if (place) this.addPlace(place);
+
+    if (missMps !== null && !isStale)
+      this.judge(fix.timeS, Math.hypot(missMps, this.sidewaysMissMps));
   }
 
   /** `fromGps` supplies the place until north is known. */
@@ -143,6 +143,15 @@ export class InertialFilter {
       still: still || (speedMps < STILL_SPEED_MPS && Math.abs(this.along.valueMps2) < 0.3),
       movedOffS: this.standstill.movedOffS,
     };
+  }
+
+  private addPlace(fix: Fix): void {
+    const { speeds, positions, still } = this;
+    if (!positions.compass) positions.findNorth(fix, speeds.lagS, still);
+    const { compass } = positions;
+    this.sidewaysMissMps = (compass && !still ? speeds.addHeading(fix, compass) : null) ?? 0;
+    positions.addPosition(fix);
+    this.navigator.settle();
   }
 
   /** The level direction that longitudinal G is measured in: the path's, or the vehicle's when slow. */

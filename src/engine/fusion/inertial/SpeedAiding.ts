@@ -63,7 +63,9 @@ export class SpeedAiding {
     }
     const [lagS, reachS] = this.likeliestLag(speedMps, speedAt);
     const trueAtS = timeS - lagS;
-    const missMps = speedMps - speedAt(lagS);
+    const [delayedMps, filteredMps] = [delayedAt(lagS), filteredAt(lagS)];
+    const expectedMps = lerp(delayedMps, filteredMps, smoothingShare);
+    const missMps = speedMps - expectedMps;
     const [x, y] = unit(navigator.history.at(trueAtS));
     const weights = navigator.history.weightsAt(trueAtS, x, y);
     if (speedMps < GPS_AIDING.slowestSpeedMps) {
@@ -77,8 +79,8 @@ export class SpeedAiding {
     const [later, earlier] = [speedAt(lagS + reachS), speedAt(lagS - reachS)];
     const slope = (later - earlier) / (2 * reachS);
     const bendMps =
-      ((later + earlier) / 2 - speedAt(lagS)) * Math.min(1, this.lagVariance / reachS ** 2);
-    weights.push([SPEED_LAG, slope], [SMOOTHING, filteredAt(lagS) - delayedAt(lagS)]);
+      ((later + earlier) / 2 - expectedMps) * Math.min(1, this.lagVariance / reachS ** 2);
+    weights.push([SPEED_LAG, slope], [SMOOTHING, filteredMps - delayedMps]);
     // A rough receiver's lag varies from fix to fix.
     const jitter = receiver.isRough ? (slope / GPS_AIDING.roughDoublesMps2) ** 2 : 0;
     const variance =

@@ -74,7 +74,7 @@ export class VelocityHistory {
     const i = stretchAt(timesS, timeS);
     const next = Math.min(i + 1, timesS.length - 1);
     const share = clamp((timeS - timesS[i]) / (timesS[next] - timesS[i] || 1), 0, 4);
-    const [from, to, knotShare] = this.knotsAround(timeS);
+    const { from, to, share: knotShare } = this.knotsAround(timeS);
     return [
       lerp(xs[i], xs[next], share) + lerp(from.x, to.x, knotShare),
       lerp(ys[i], ys[next], share) + lerp(from.y, to.y, knotShare),
@@ -84,7 +84,7 @@ export class VelocityHistory {
 
   /** The states that make up the velocity error at `timeS` in the direction (x, y). */
   weightsAt(timeS: number, x: number, y: number): Weights {
-    const [from, to, share] = this.knotsAround(timeS);
+    const { from, to, share } = this.knotsAround(timeS);
     const weights: Weights = [
       [from.state, x * (1 - share)],
       [from.state + 1, y * (1 - share)],
@@ -98,15 +98,16 @@ export class VelocityHistory {
 
   /** For how long integration noise has built up at `timeS` that no state holds. */
   unheldS(timeS: number): number {
-    const [from, to, share] = this.knotsAround(timeS);
+    const { from, to, share } = this.knotsAround(timeS);
     return Math.max(from.timeS - timeS, (to.timeS - from.timeS) * share * (1 - share));
   }
 
-  private knotsAround(timeS: number): [from: Knot, to: Knot, share: number] {
+  private knotsAround(timeS: number): { from: Knot; to: Knot; share: number } {
     const { knots } = this;
-    let i = 0;
-    while (i < knots.length - 2 && knots[i + 1].timeS <= timeS) i += 1;
-    const [from, to] = [knots[i], knots[i + 1] ?? knots[i]];
-    return [from, to, clamp((timeS - from.timeS) / (to.timeS - from.timeS || 1), 0, 1)];
+    let i = Math.max(0, knots.length - 2);
+    while (i > 0 && knots[i].timeS > timeS) i -= 1;
+    const from = knots[i];
+    const to = knots[i + 1] ?? from;
+    return { from, to, share: clamp((timeS - from.timeS) / (to.timeS - from.timeS || 1), 0, 1) };
   }
 }
