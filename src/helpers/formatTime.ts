@@ -1,5 +1,7 @@
 import { format } from 'date-fns/format';
 
+const MINUTE_MS = 60_000;
+
 const twoDigits = (value: number): string => String(value).padStart(2, '0');
 
 /** Rounds in whole steps, since `toFixed` takes 1.005 down and 1.015 up. */
@@ -45,9 +47,13 @@ export function formatDuration(ms: number): string {
   return hours > 0 ? `${hours}:${twoDigits(minutes)}:${seconds}` : `${minutes}:${seconds}`;
 }
 
+/** "13.25 s" under a minute, and "2:33" from there on. */
+export const formatSpan = (ms: number, decimals = 2): string =>
+  ms < MINUTE_MS ? `${formatSeconds(ms, decimals)} s` : formatDuration(ms);
+
 /** "6 Jan 2027", in local time. */
-export const formatDate = (when: Date | number | string): string => format(when, 'd MMM yyyy');
+export const formatDay = (when: Date | number | string): string => format(when, 'd MMM yyyy');
 
 /** "6 Jan 2027, 14:05", in local time. */
-export const formatDateTime = (when: Date | number | string): string =>
+export const formatDayAndTime = (when: Date | number | string): string =>
   format(when, 'd MMM yyyy, HH:mm');

@@ -4,7 +4,7 @@ import { QueryView, Screen } from '@/components/ui';
 import { AnalysisContent } from '@/features/analysis/AnalysisContent';
 import { vehicleLabel } from '@/features/slip/driveWords';
 import { MissingDrive } from '@/features/slip/MissingDrive';
-import { formatDateTime } from '@/helpers/formatTime';
+import { formatDayAndTime } from '@/helpers/formatTime';
 import { useDrive, useDriveTrace } from '@/hooks/useDrives';
 import type { StackProps } from '@/navigation/routes';
 
@@ -20,7 +20,7 @@ export function AnalysisScreen({ navigation, route }: StackProps<'Analysis'>): R
   return (
     <Screen
       title="Analysis"
-      subtitle={data ? `${vehicleLabel(data)} · ${formatDateTime(data.startedAt)}` : undefined}
+      subtitle={data ? `${vehicleLabel(data)} · ${formatDayAndTime(data.startedAt)}` : undefined}
       onBack={navigation.goBack}
       scroll={false}
       testID="analysis"

@@ -1,13 +1,12 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, Notice, QueryView, Screen, Text } from '@/components/ui';
+import { Button, FailureNotice, QueryView, Screen, Text } from '@/components/ui';
 import { BenefitsPanel } from '@/features/paywall/BenefitsPanel';
 import { PlanPicker } from '@/features/paywall/PlanPicker';
 import { describeEntitlement, LOCK_REASONS } from '@/features/paywall/proWords';
 import { SimulatedStoreRow } from '@/features/paywall/SimulatedStoreRow';
 import { useEntitlement, useGetPro, useOffers, useStoreSimulation } from '@/hooks/useBilling';
 import type { Offers, PlanId } from '@/lib/billing';
-import { messageOf } from '@/lib/errors';
 import type { StackProps } from '@/navigation/routes';
 
 const buyLabel = ({ yearly }: Offers, planId: PlanId): string =>
@@ -30,7 +29,7 @@ export function PaywallScreen({ navigation, route }: StackProps<'Paywall'>): Rea
 
   const footer = canBuy && offers.data && (
     <>
-      {getPro.error && <Notice status="bad" message={messageOf(getPro.error)} />}
+      <FailureNotice error={getPro.error} />
       <Button
         label={buyLabel(offers.data, planId)}
         busy={getPro.isPending}

@@ -2,13 +2,12 @@ import { useIsFetching } from '@tanstack/react-query';
 import { useRef, type ReactElement } from 'react';
 import type { View } from 'react-native';
 
-import { Button, Notice, QueryView, Screen } from '@/components/ui';
+import { Button, FailureNotice, QueryView, Screen } from '@/components/ui';
 import { SharePreview } from '@/features/sharing/SharePreview';
 import { exportTitle } from '@/features/slip/driveWords';
 import { MissingDrive } from '@/features/slip/MissingDrive';
 import { useDrive } from '@/hooks/useDrives';
 import { useShareImage } from '@/hooks/useExports';
-import { messageOf } from '@/lib/errors';
 import type { StackProps } from '@/navigation/routes';
 
 export function ShareScreen({ navigation, route }: StackProps<'Share'>): ReactElement {
@@ -21,9 +20,7 @@ export function ShareScreen({ navigation, route }: StackProps<'Share'>): ReactEl
 
   const footer = drive && (
     <>
-      {error && (
-        <Notice status="bad" message={messageOf(error, 'The image wasn’t shared. Try again.')} />
-      )}
+      <FailureNotice error={error} fallback="The image wasn’t shared. Try again." />
       <Button
         label="Share"
         icon="share-outline"

@@ -5,7 +5,7 @@ import { Button, IconButton, QueryView, Screen } from '@/components/ui';
 import { useDriveDeletion } from '@/features/history/useDriveDeletion';
 import { MissingDrive } from '@/features/slip/MissingDrive';
 import { SlipContent } from '@/features/slip/SlipContent';
-import { formatDateTime } from '@/helpers/formatTime';
+import { formatDayAndTime } from '@/helpers/formatTime';
 import { useDrive } from '@/hooks/useDrives';
 import type { StackProps } from '@/navigation/routes';
 import { spacing } from '@/theme';
@@ -19,7 +19,7 @@ export function SlipScreen({ navigation, route }: StackProps<'Slip'>): ReactElem
   return (
     <Screen
       title="Results slip"
-      subtitle={drive ? formatDateTime(drive.startedAt) : undefined}
+      subtitle={drive ? formatDayAndTime(drive.startedAt) : undefined}
       onBack={navigation.goBack}
       testID="slip"
       actions={

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 
-import { Button, ConfirmDialog, Notice, QueryView, Screen } from '@/components/ui';
+import { Button, ConfirmDialog, FailureNotice, QueryView, Screen } from '@/components/ui';
 import { useDiscardGuard } from '@/features/garage/useDiscardGuard';
+import { useVehicle } from '@/features/garage/useVehicle';
 import { VehicleForm } from '@/features/garage/VehicleForm';
 import { useDeleteVehicle, useVehicles } from '@/hooks/useVehicles';
-import { messageOf } from '@/lib/errors';
 import type { StackProps } from '@/navigation/routes';
 
 export function VehicleEditScreen({ navigation, route }: StackProps<'VehicleEdit'>): ReactElement {
   const vehicleId = route.params?.vehicleId;
   const vehicles = useVehicles();
-  const vehicle = vehicles.data?.find(({ id }) => id === vehicleId);
+  const vehicle = useVehicle(vehicleId);
   const deletion = useDeleteVehicle();
   const [confirming, setConfirming] = useState(false);
   const guard = useDiscardGuard();
@@ -27,12 +27,7 @@ export function VehicleEditScreen({ navigation, route }: StackProps<'VehicleEdit
           />
         )}
       </QueryView>
-      {deletion.error && (
-        <Notice
-          status="bad"
-          message={messageOf(deletion.error, 'The vehicle wasn’t deleted. Try again.')}
-        />
-      )}
+      <FailureNotice error={deletion.error} fallback="The vehicle wasn’t deleted. Try again." />
       {vehicle && (
         <>
           <Button variant="danger" label="Delete vehicle" onPress={() => setConfirming(true)} />

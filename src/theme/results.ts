@@ -51,8 +51,6 @@ export const TRACK_OUTLINE = { side: 64, lineWidth: 2.5 } as const;
 
 export const SHARE_CARD_MAX_WIDTH = 380;
 
-export const PROGRESS_HEIGHT = 6;
-
 /** In pixels of the exported clip. */
 export const CLIP = {
   side: 540,

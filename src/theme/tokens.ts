@@ -56,7 +56,6 @@ export const spacing = {
   lg: 16,
   gutter: 20,
   xl: 24,
-  xxl: 32,
 } as const;
 
 export const radii = { control: 8, card: 12, sheet: 16, panel: 24, round: 999 } as const;
@@ -64,6 +63,7 @@ export const radii = { control: 8, card: 12, sheet: 16, panel: 24, round: 999 } 
 export const sizes = {
   hairline: 1,
   focusRing: 2,
+  progressBar: 8,
   iconTiny: 12,
   iconSmall: 16,
   icon: 20,

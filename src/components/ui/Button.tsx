@@ -13,7 +13,7 @@ import { ProBadge } from './Badge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-const VARIANTS = {
+const LOOKS = {
   filled: { rest: colors.accentStrong, pressed: colors.accentPressed, text: colors.onAccent },
   tonal: { rest: colors.accentTint, pressed: colors.hairline, text: colors.accentStrong },
   plain: { rest: colors.clear, pressed: colors.accentTint, text: colors.accentStrong },
@@ -25,7 +25,7 @@ interface Props {
   label: string;
   onPress: () => void;
   /** A screen has one `filled` button at most. */
-  variant?: keyof typeof VARIANTS;
+  variant?: keyof typeof LOOKS;
   icon?: IconName;
   /** Shows the Pro badge. The caller opens the paywall. */
   locked?: boolean;
@@ -48,7 +48,7 @@ export function Button({
   style,
   testID,
 }: Props): ReactElement {
-  const look = VARIANTS[variant];
+  const look = LOOKS[variant];
   return (
     <Pressable
       role="button"

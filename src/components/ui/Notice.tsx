@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { messageOf } from '@/lib/errors';
 import { radii, spacing, statusColors, type Status } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -34,6 +35,16 @@ export function Notice({ message, status = 'neutral' }: Props): ReactElement {
       </Text>
     </View>
   );
+}
+
+interface FailureProps {
+  error: Error | null;
+  /** For an error that has no words of its own for the user. */
+  fallback?: string;
+}
+
+export function FailureNotice({ error, fallback }: FailureProps): ReactElement | null {
+  return error && <Notice status="bad" message={messageOf(error, fallback)} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, Switch, View } from 'react-native';
 
 import { colors, opacities, radii, sizes, spacing, statusColors } from '@/theme';
@@ -15,9 +15,6 @@ interface Content {
 }
 
 interface RowProps extends Content {
-  value?: string;
-  /** Takes the chevron's place. */
-  trailing?: ReactNode;
   /** Shows the Pro badge. The caller opens the paywall. */
   locked?: boolean;
   /** Makes the row one option of a list, ticked when true. */
@@ -55,20 +52,14 @@ function RowContent({ title, subtitle, icon, danger }: Content): ReactElement {
 }
 
 export function Row(props: RowProps): ReactElement {
-  const { value, trailing, locked, selected, disabled, onPress, danger, testID } = props;
+  const { locked, selected, disabled, onPress, danger, testID } = props;
   const isOption = selected !== undefined;
   const content = (
     <>
       <RowContent {...props} />
-      {!!value && (
-        <Text tone="secondary" tabular>
-          {value}
-        </Text>
-      )}
       {locked && <ProBadge />}
       {selected && <Icon name="checkmark" color={colors.accentStrong} />}
-      {trailing ??
-        (onPress && !isOption && !danger && <Icon name="chevron-forward" color={colors.outline} />)}
+      {onPress && !isOption && !danger && <Icon name="chevron-forward" color={colors.outline} />}
     </>
   );
   if (!onPress) {

@@ -2,6 +2,7 @@ import { useCallback, useMemo, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, Card, Text } from '@/components/ui';
+import { useVehicle } from '@/features/garage/useVehicle';
 import { GripPlot } from '@/features/gmeter/GripPlot';
 import { LapsCard } from '@/features/laps/LapsCard';
 import { ExportVideo } from '@/features/sharing/ExportVideo';
@@ -11,7 +12,6 @@ import { EstimateNote } from '@/features/slip/EstimateNote';
 import { FigureGrid } from '@/features/slip/FigureGrid';
 import { formatLapTime } from '@/helpers/formatTime';
 import { useSetting } from '@/hooks/useSettings';
-import { useVehicles } from '@/hooks/useVehicles';
 import type { DriveDetail, DriveTrace } from '@/lib/model';
 import { spacing } from '@/theme';
 
@@ -29,7 +29,7 @@ interface Props {
 
 export function AnalysisContent({ drive, trace, lapIndex, onSelectLap }: Props): ReactElement {
   const units = useSetting('units');
-  const vehicle = useVehicles().data?.find(({ id }) => id === drive.vehicleId);
+  const vehicle = useVehicle(drive.vehicleId);
   const lap = drive.laps.find(({ index }) => index === lapIndex);
   const samples = useMemo(() => steadyPositions(drive, trace.samples), [drive, trace]);
   const stretches = useMemo(() => stretchesOf(drive, samples, lap), [drive, samples, lap]);

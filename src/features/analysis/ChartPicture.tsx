@@ -1,11 +1,11 @@
 import { Fragment, memo, type ReactElement } from 'react';
 import Svg, { Line, Path, Text as SvgText } from 'react-native-svg';
 
+import { linePath } from '@/helpers/geometry';
 import { colors, sizes, typography } from '@/theme';
 import { CHART } from '@/theme/results';
 
 import type { ChartLayout } from './chartLayout';
-import { svgPath } from './svgPath';
 
 const { fontFamily, fontSize } = typography.small;
 const TICK_TEXT = { fontFamily, fontSize, fill: colors.textSecondary };
@@ -55,11 +55,11 @@ export const ChartPicture = memo(function ChartPicture({
         </SvgText>
       ))}
       {reference ? (
-        <Path {...CURVE} d={svgPath(reference)} stroke={colors.outline} testID="reference-curve" />
+        <Path {...CURVE} d={linePath(reference)} stroke={colors.outline} testID="reference-curve" />
       ) : (
-        <Path d={svgPath(underCurve)} fill={colors.accent} fillOpacity={CHART.fillOpacity} />
+        <Path d={linePath(underCurve)} fill={colors.accent} fillOpacity={CHART.fillOpacity} />
       )}
-      <Path {...CURVE} d={svgPath(curve)} stroke={colors.accent} testID="curve" />
+      <Path {...CURVE} d={linePath(curve)} stroke={colors.accent} testID="curve" />
     </Svg>
   );
 });

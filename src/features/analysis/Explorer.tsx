@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card, Divider, Text } from '@/components/ui';
 import { FigureGrid } from '@/features/slip/FigureGrid';
+import { formatSpan } from '@/helpers/formatTime';
 import { formatSpeed, speedIn } from '@/helpers/formatUnits';
 import { useSetting } from '@/hooks/useSettings';
 import { colors, radii, spacing } from '@/theme';
@@ -13,7 +14,7 @@ import type { Quantity } from './chartLayout';
 import { colouredRoute } from './map/colouredRoute';
 import { MapView } from './map/MapView';
 import { SpeedLegend } from './map/SpeedLegend';
-import { engineLines, forceLines, formatElapsed, formatSidedLean } from './sampleWords';
+import { engineLines, forceLines, formatSidedLean } from './sampleWords';
 import { ScrubChart } from './ScrubChart';
 import { indexAt, stretchEnd, type Stretch } from './stretch';
 import { useCursor } from './useCursor';
@@ -75,7 +76,7 @@ export function Explorer({ stretches }: Props): ReactElement {
   const index = indexAt(stretch, position);
   const sample = stretch.samples[index];
   const speedText = formatSpeed(sample.speedMps, units.speed, 1);
-  const timeText = formatElapsed(sample.tMs - stretch.startMs);
+  const timeText = formatSpan(sample.tMs - stretch.startMs);
   const leanText = formatSidedLean(sample.leanDeg);
   const bestSample = bestLap?.samples[indexAt(bestLap, position)];
   const lines = [

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
+import { useWidth } from '@/components/ui';
 import { useSetting } from '@/hooks/useSettings';
 import { colors } from '@/theme';
 import { CHART } from '@/theme/results';
@@ -12,7 +13,6 @@ import { ChartPicture } from './ChartPicture';
 import { MarkerDot } from './map/MarkerDot';
 import type { Stretch } from './stretch';
 import type { Cursor } from './useCursor';
-import { useWidth } from './useWidth';
 
 const SCREEN_READER_STEP = 0.05;
 const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];

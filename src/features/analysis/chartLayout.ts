@@ -2,11 +2,11 @@ import { extent, ticks } from 'd3-array';
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
 
 import { distanceIn, type DistanceUnit } from '@/helpers/formatUnits';
+import type { Point } from '@/helpers/geometry';
 import type { DriveSample } from '@/lib/model';
 import { CHART } from '@/theme/results';
 
 import { stretchEnd, type Stretch } from './stretch';
-import type { Point } from './svgPath';
 import { thinCurve } from './thinCurve';
 
 /** What a chart plots, in the unit that it shows. */

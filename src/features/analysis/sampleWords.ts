@@ -1,14 +1,9 @@
-import { describeEngineValues } from '@/helpers/engineReadouts';
 import type { ResultLine } from '@/features/slip/ResultLine';
-import { formatDuration, formatRunTime } from '@/helpers/formatTime';
+import { describeEngineValues } from '@/helpers/engineReadouts';
 import { formatG, formatLean, NO_VALUE, type Units } from '@/helpers/formatUnits';
 import type { DriveSample } from '@/lib/model';
 
-const MINUTE_MS = 60_000;
 const STORED_ENGINE_VALUES = ['rpm', 'boostKpa', 'throttlePct', 'coolantC'];
-
-export const formatElapsed = (ms: number): string =>
-  ms < MINUTE_MS ? formatRunTime(ms) : formatDuration(ms);
 
 /** Adds the word for the sign, unless the value rounds to nothing. */
 function withDirection(

@@ -8,11 +8,13 @@ import { useOpenRecording } from '@/hooks/useRecorder';
 import { messageOf } from '@/lib/errors';
 import { sizes, spacing } from '@/theme';
 
-import { EntrySpeedSheet, MoreSheet, VehicleSheet } from './DeckSheets';
 import { DemoTools, SetupTools, StopTool, type SheetName } from './DeckTools';
+import { EntrySpeedSheet } from './EntrySpeedSheet';
 import { ModeChips } from './ModeChips';
+import { MoreSheet } from './MoreSheet';
 import { Tool } from './Tool';
 import type { Arrangement } from './useArrangement';
+import { VehicleSheet } from './VehicleSheet';
 
 const NO_DRIVE_FOUND = 'This recording holds no drive to time. It may be for another mode.';
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
+import { useChosenVehicle } from '@/features/garage/useVehicle';
 import { formatSpeed } from '@/helpers/formatUnits';
 import { useFrameValue, useRecorder, useRecorderStatus } from '@/hooks/useRecorder';
 import { useSetting } from '@/hooks/useSettings';
 
 import { Tool } from './Tool';
-import { useChosenVehicle } from './useCockpitStatus';
 
 export type SheetName = 'vehicle' | 'entrySpeed' | 'reaction' | 'more';
 

@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import { Progress } from '@/components/ui';
 import { useGaugeSetup } from '@/features/gauges/GaugeContext';
 import { GaugeText } from '@/features/gauges/GaugeText';
 import { useRecorderStatus } from '@/hooks/useRecorder';
-import { spacing } from '@/theme';
-import { COCKPIT, GAUGE } from '@/theme/cockpitSizes';
+import { COCKPIT } from '@/theme/cockpitSizes';
 
 export function ImportProgress(): ReactElement {
   const { scheme } = useGaugeSetup();
@@ -13,30 +12,13 @@ export function ImportProgress(): ReactElement {
     Math.floor((importProgress ?? 0) * 100),
   );
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label="Opening recording"
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={styles.centred}
+    <Progress
+      label="Opening recording"
+      percent={percent}
+      color={scheme.accent}
+      trackColor={scheme.track}
     >
       <GaugeText size={COCKPIT.regular.headline} color={scheme.text}>{`${percent}%`}</GaugeText>
-      <View style={[styles.track, { backgroundColor: scheme.track }]}>
-        <View style={[styles.fill, { width: `${percent}%`, backgroundColor: scheme.accent }]} />
-      </View>
-    </View>
+    </Progress>
   );
 }
-
-const styles = StyleSheet.create({
-  centred: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
-  track: {
-    alignSelf: 'stretch',
-    height: GAUGE.bar.min,
-    borderRadius: GAUGE.bar.radius,
-    overflow: 'hidden',
-  },
-  fill: { flex: 1 },
-});

@@ -2,8 +2,8 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { DesignView } from '@/features/designs/DesignView';
 import type { Design } from '@/features/designs/cells';
+import { DesignView } from '@/features/designs/DesignView';
 import { GaugeContext, useGaugeSetup } from '@/features/gauges/GaugeContext';
 import { useIsPro } from '@/hooks/useIsPro';
 import { timesLaps } from '@/lib/model';
@@ -16,7 +16,8 @@ import { LocationCard } from './LocationCard';
 import { PanelHeader } from './PanelHeader';
 import { EngineStrip, LapStrip } from './Strips';
 import type { Arrangement } from './useArrangement';
-import { useCockpitFacts, useDriveSetup } from './useCockpitStatus';
+import { useCockpitFacts } from './useCockpitFacts';
+import { useDriveSetup } from './useDriveSetup';
 import { useLiveFeed } from './useLiveFeed';
 
 interface Props {

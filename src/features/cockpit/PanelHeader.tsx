@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { useChosenVehicle } from '@/features/garage/useVehicle';
 import { useGaugeSetup } from '@/features/gauges/GaugeContext';
 import { GaugeText } from '@/features/gauges/GaugeText';
 import { lineHeightOf, textWidthEm } from '@/features/gauges/textFit';
@@ -13,7 +14,6 @@ import { COCKPIT, type PanelMetrics } from '@/theme/cockpitSizes';
 
 import { GpsBadge } from './GpsBadge';
 import { headlineFor, LONGEST_TITLE, type CockpitFacts } from './headline';
-import { useChosenVehicle } from './useCockpitStatus';
 
 interface Props {
   facts: CockpitFacts;

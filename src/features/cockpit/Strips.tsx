@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import type { FigureSource } from '@/features/gauges/channels';
 import { useGaugeSetup } from '@/features/gauges/GaugeContext';
-import type { Size } from '@/features/gauges/geometry';
 import { gapToBest, LAST_SECTORS, predictedLap } from '@/features/gauges/modeFigures';
 import { Readout } from '@/features/gauges/Readout';
 import type { ReadoutLook } from '@/features/gauges/readoutFit';
+import type { Size } from '@/helpers/geometry';
 import { useEngineGauges } from '@/hooks/useEngineGauges';
 import { GAUGE } from '@/theme/cockpitSizes';
 

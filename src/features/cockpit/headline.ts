@@ -15,7 +15,7 @@ export interface CockpitFacts {
   timesHidden: boolean;
 }
 
-export interface Headline {
+interface Headline {
   title: string;
   /** What happens next, or what is wrong. All but an error fit one line of a small phone. */
   detail: string;

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Icon, ProBadge, Text } from '@/components/ui';
 import { useGaugeSetup } from '@/features/gauges/GaugeContext';
-import { boxAround } from '@/features/gauges/geometry';
+import { boxAround } from '@/helpers/geometry';
 import { colors, opacities, radii, sizes, spacing } from '@/theme';
 import { COCKPIT } from '@/theme/cockpitSizes';
 

@@ -4,7 +4,6 @@ import { Bar } from '@/features/gauges/Bar';
 import type { ChannelName } from '@/features/gauges/channels';
 import { Dial } from '@/features/gauges/Dial';
 import { useGaugeSetup } from '@/features/gauges/GaugeContext';
-import type { Box, Size } from '@/features/gauges/geometry';
 import { MODE_FIGURES } from '@/features/gauges/modeFigures';
 import { Readout } from '@/features/gauges/Readout';
 import type { ReadoutLook } from '@/features/gauges/readoutFit';
@@ -12,6 +11,7 @@ import { Tape } from '@/features/gauges/Tape';
 import { Trace } from '@/features/gauges/Trace';
 import { useChannel } from '@/features/gauges/useChannel';
 import { GMeter } from '@/features/gmeter/GMeter';
+import type { Box, Size } from '@/helpers/geometry';
 
 import type { Design } from './cells';
 import { layOut, type PlacedInstrument } from './layout';

@@ -1,7 +1,7 @@
 import { sum } from 'd3-array';
 
 import type { DriveMode } from '@/engine/options';
-import type { Box, Size } from '@/features/gauges/geometry';
+import type { Box, Size } from '@/helpers/geometry';
 import { GAUGE, LEAST_GAUGE_SIZES } from '@/theme/cockpitSizes';
 
 import {

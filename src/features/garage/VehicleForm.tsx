@@ -2,12 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
-import { Button, Card, Notice, Segmented } from '@/components/ui';
+import { Button, Card, FailureNotice, FormTextField, Segmented } from '@/components/ui';
 import { useAddVehicle, useUpdateVehicle } from '@/hooks/useVehicles';
-import { messageOf } from '@/lib/errors';
 import { VEHICLE_TYPES, type Vehicle } from '@/lib/model';
 
-import { FormTextField } from './FormTextField';
 import { VEHICLE_TYPE_NAMES, vehicleSchema } from './vehicleSchema';
 
 const TYPE_CHOICES = VEHICLE_TYPES.map((value) => ({ value, label: VEHICLE_TYPE_NAMES[value] }));
@@ -68,9 +66,7 @@ export function VehicleForm({ vehicle, submitLabel, onSaved, onDirtyChange }: Pr
           onSubmitEditing={() => save()}
         />
       </Card>
-      {error && (
-        <Notice status="bad" message={messageOf(error, 'The vehicle wasn’t saved. Try again.')} />
-      )}
+      <FailureNotice error={error} fallback="The vehicle wasn’t saved. Try again." />
       <Button label={submitLabel} busy={isPending} onPress={save} />
     </>
   );

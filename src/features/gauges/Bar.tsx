@@ -5,11 +5,11 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
 import { clamp } from '@/engine/math/scalar';
+import { linePath, type Box, type Size } from '@/helpers/geometry';
 import { GAUGE } from '@/theme/cockpitSizes';
 
 import { shareOf, type Channel, type ChannelName } from './channels';
 import { useGaugeSetup } from './GaugeContext';
-import { linePath, type Box, type Size } from './geometry';
 import { Layer } from './Layer';
 import { Readout } from './Readout';
 import { useChannel, useChannelShare, usePeakShares } from './useChannel';

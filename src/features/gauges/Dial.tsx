@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, useAnimatedStyle } from 'react-native-reanimated';
 import { Circle, Path } from 'react-native-svg';
 
+import { arcPath, boxAround, polar, spokesPath, type Box, type Size } from '@/helpers/geometry';
 import { GAUGE } from '@/theme/cockpitSizes';
 
 import { shareOf, type Channel, type ChannelName } from './channels';
 import { angleAt, dialGeometry, type DialGeometry, type DialLook } from './dialGeometry';
 import { useGaugeSetup } from './GaugeContext';
-import { arcPath, boxAround, polar, spokesPath, type Box, type Size } from './geometry';
 import { Layer } from './Layer';
 import { AnimatedPath } from './LivePath';
 import { Readout } from './Readout';

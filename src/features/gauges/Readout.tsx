@@ -2,12 +2,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { NO_VALUE } from '@/helpers/formatUnits';
+import type { Box } from '@/helpers/geometry';
 import { GAUGE } from '@/theme/cockpitSizes';
 
 import type { Figure, FigureSource } from './channels';
 import { useGaugeSetup } from './GaugeContext';
 import { GaugeText } from './GaugeText';
-import type { Box } from './geometry';
 import { fitReadout, isFilled, type ReadoutLook } from './readoutFit';
 import { useLive } from './useLive';
 

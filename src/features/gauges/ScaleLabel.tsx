@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { boxAround, type Point } from '@/helpers/geometry';
+
 import { GaugeText } from './GaugeText';
-import { boxAround, type Point } from './geometry';
 import { lineHeightOf, textWidthEm } from './textFit';
 
 interface Props {

@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 
+import { boxAround, linePath, type Box } from '@/helpers/geometry';
 import { GAUGE } from '@/theme/cockpitSizes';
 
 import type { ChannelName } from './channels';
 import { useGaugeSetup } from './GaugeContext';
-import { boxAround, linePath, type Box } from './geometry';
 import { Layer } from './Layer';
 import { Readout } from './Readout';
 import { ScaleLabel } from './ScaleLabel';

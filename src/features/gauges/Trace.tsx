@@ -3,12 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
 import type { LiveFrame } from '@/engine/frames';
+import { linePath, type Box, type Size } from '@/helpers/geometry';
 import { GAUGE } from '@/theme/cockpitSizes';
 
 import { shareOf, type Channel, type ChannelName } from './channels';
 import { HISTORY_S, type FrameFeed } from './FrameFeed';
 import { useGaugeSetup } from './GaugeContext';
-import { linePath, type Box, type Size } from './geometry';
 import { Layer } from './Layer';
 import { LivePath } from './LivePath';
 import { Readout } from './Readout';

@@ -60,7 +60,7 @@ export function motionNotice({ calibration }: LiveFrame): string | null {
 }
 
 /** Two decimals, with a true minus sign and no "−0.00". */
-export function signedG(g: number): string {
+function signedG(g: number): string {
   const size = Math.abs(g).toFixed(2);
   return g < 0 && Number(size) > 0 ? `−${size}` : size;
 }

@@ -1,6 +1,5 @@
+import { boxAround, type Box, type Point, type Size } from '@/helpers/geometry';
 import { GAUGE } from '@/theme/cockpitSizes';
-
-import { boxAround, type Box, type Point, type Size } from './geometry';
 
 export type DialLook = 'needle' | 'arc' | 'sweep' | 'lean';
 

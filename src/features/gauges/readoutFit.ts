@@ -1,8 +1,8 @@
 import { clamp } from '@/engine/math/scalar';
+import type { Size } from '@/helpers/geometry';
 import { GAUGE } from '@/theme/cockpitSizes';
 
 import type { Figure } from './channels';
-import type { Size } from './geometry';
 import { captionSize, lineHeightOf, textWidthEm } from './textFit';
 
 /**
@@ -11,7 +11,7 @@ import { captionSize, lineHeightOf, textWidthEm } from './textFit';
  */
 export type ReadoutLook = 'plain' | 'tile' | 'row' | 'line' | 'chip';
 
-export interface ReadoutFit {
+interface ReadoutFit {
   padding: number;
   labelSize: number;
   /** The same for every value, so that the label holds still. */

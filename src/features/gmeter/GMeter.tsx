@@ -6,13 +6,13 @@ import type { LiveFrame } from '@/engine/frames';
 import { motionNotice, type ChannelName, type Figure } from '@/features/gauges/channels';
 import { useGaugeSetup } from '@/features/gauges/GaugeContext';
 import { GaugeText } from '@/features/gauges/GaugeText';
-import { arcPath, boxAround, type Box, type Size } from '@/features/gauges/geometry';
 import { Layer } from '@/features/gauges/Layer';
 import { Readout } from '@/features/gauges/Readout';
 import { lineHeightOf, textWidthEm } from '@/features/gauges/textFit';
 import { useChannel, useGScale } from '@/features/gauges/useChannel';
 import { useLive } from '@/features/gauges/useLive';
 import { NO_VALUE } from '@/helpers/formatUnits';
+import { arcPath, boxAround, type Box, type Size } from '@/helpers/geometry';
 import { GAUGE } from '@/theme/cockpitSizes';
 
 import { MeterDot } from './MeterDot';

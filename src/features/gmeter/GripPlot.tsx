@@ -1,7 +1,8 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Path } from 'react-native-svg';
 
+import { useWidth } from '@/components/ui';
 import type { Peaks } from '@/engine/frames';
 import type { Sample } from '@/engine/results';
 import { Layer } from '@/features/gauges/Layer';
@@ -22,14 +23,14 @@ interface Props {
 
 /** A saved drive's G-G plot, for a white card. It is square and fills its parent's width. */
 export function GripPlot(props: Props): ReactElement {
-  const [side, setSide] = useState(0);
+  const [side, onLayout] = useWidth();
   return (
     <View
       role="group"
       aria-label="G-G plot"
       testID="grip-plot"
       style={styles.square}
-      onLayout={({ nativeEvent }) => setSide(nativeEvent.layout.width)}
+      onLayout={onLayout}
     >
       {side > 0 && <Plot {...props} side={side} />}
     </View>

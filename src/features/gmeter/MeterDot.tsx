@@ -5,10 +5,10 @@ import Animated, { useAnimatedStyle, useReducedMotion } from 'react-native-reani
 import type { LiveFrame } from '@/engine/frames';
 import type { FrameFeed } from '@/features/gauges/FrameFeed';
 import { useGaugeSetup } from '@/features/gauges/GaugeContext';
-import { boxAround, linePath, type Point, type Size } from '@/features/gauges/geometry';
 import { Layer } from '@/features/gauges/Layer';
 import { LivePath } from '@/features/gauges/LivePath';
 import { useGlide } from '@/features/gauges/useLive';
+import { boxAround, linePath, type Point, type Size } from '@/helpers/geometry';
 import { GAUGE } from '@/theme/cockpitSizes';
 
 import { plotG, type MeterGeometry } from './meterGeometry';

@@ -2,9 +2,9 @@ import { range } from 'd3-array';
 import type { ReactElement } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
-import { polar, spokesPath, type Size } from '@/features/gauges/geometry';
 import { Layer } from '@/features/gauges/Layer';
 import { ScaleLabel } from '@/features/gauges/ScaleLabel';
+import { polar, spokesPath, type Size } from '@/helpers/geometry';
 import type { CockpitScheme } from '@/theme/cockpitSchemes';
 import { GAUGE } from '@/theme/cockpitSizes';
 

@@ -4,10 +4,10 @@ import { Path } from 'react-native-svg';
 
 import type { Peaks } from '@/engine/frames';
 import { GaugeText } from '@/features/gauges/GaugeText';
-import { boxAround, polar, type Size } from '@/features/gauges/geometry';
 import { Layer } from '@/features/gauges/Layer';
 import { lineHeightOf, textWidthEm } from '@/features/gauges/textFit';
 import { formatG, NO_VALUE } from '@/helpers/formatUnits';
+import { boxAround, polar, type Size } from '@/helpers/geometry';
 import type { CockpitScheme } from '@/theme/cockpitSchemes';
 import { GAUGE } from '@/theme/cockpitSizes';
 

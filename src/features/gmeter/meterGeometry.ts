@@ -3,8 +3,8 @@ import { curveCatmullRomClosed, line } from 'd3-shape';
 import { GRIP_DIRECTIONS } from '@/engine/frames';
 import { clamp } from '@/engine/math/scalar';
 import type { Sample } from '@/engine/results';
-import { polar, type Box, type Point, type Size } from '@/features/gauges/geometry';
 import { captionSize, lineHeightOf } from '@/features/gauges/textFit';
+import { polar, type Box, type Point, type Size } from '@/helpers/geometry';
 import { GAUGE } from '@/theme/cockpitSizes';
 
 export interface MeterGeometry {

@@ -4,7 +4,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { IconButton, ProBadge, Text } from '@/components/ui';
 import { DriveBadges } from '@/features/slip/DriveBadges';
 import { DRIVE_TITLES, vehicleLabel } from '@/features/slip/driveWords';
-import { formatDateTime } from '@/helpers/formatTime';
+import { formatDayAndTime } from '@/helpers/formatTime';
 import { useSetting } from '@/hooks/useSettings';
 import type { DriveListItem } from '@/lib/model';
 import { colors, radii, sizes, spacing, statusColors } from '@/theme';
@@ -29,7 +29,7 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactElement {
   const { label, value } = locked
     ? { label: DRIVE_TITLES[drive.mode], value: null }
     : historyLine(drive, units);
-  const when = formatDateTime(drive.startedAt);
+  const when = formatDayAndTime(drive.startedAt);
   const askToDelete = (): void => onDelete(drive.id);
 
   return (

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmDialog, Notice } from '@/components/ui';
+import { ConfirmDialog, FailureNotice } from '@/components/ui';
 import { useDeleteDrive } from '@/hooks/useDrives';
 import { useRemoveTemporaryExports } from '@/hooks/useExports';
-import { messageOf } from '@/lib/errors';
 
 interface DriveDeletion {
   ask: (driveId: string) => void;
@@ -27,9 +26,7 @@ export function useDriveDeletion(onDeleted?: () => void): DriveDeletion {
     ask: setDriveId,
     prompt: (
       <>
-        {error && (
-          <Notice status="bad" message={messageOf(error, 'The drive wasn’t deleted. Try again.')} />
-        )}
+        <FailureNotice error={error} fallback="The drive wasn’t deleted. Try again." />
         <ConfirmDialog
           visible={driveId !== null}
           title="Delete this drive?"

@@ -10,7 +10,7 @@ export interface LapEntry {
   bestSectors: boolean[];
 }
 
-export interface LapTable {
+interface LapTable {
   entries: LapEntry[];
   /** The best sectors added up. Null with fewer than two valid laps. */
   idealMs: number | null;

@@ -2,11 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Button, Card, ConfirmDialog, Notice, Text } from '@/components/ui';
-import { formatDateTime } from '@/helpers/formatTime';
+import { useVehicle } from '@/features/garage/useVehicle';
+import { formatDayAndTime } from '@/helpers/formatTime';
 import { useObdValue } from '@/hooks/useObdState';
 import { useSetting } from '@/hooks/useSettings';
 import { useVehicleFaults } from '@/hooks/useVehicleFaults';
-import { useVehicles } from '@/hooks/useVehicles';
 
 import { describeFaultCode } from './describeFaultCode';
 
@@ -25,7 +25,7 @@ interface Props {
 function FaultCodes({ demo, vehicleId }: Props): ReactElement | null {
   const connected = useObdValue((state) => state.status === 'connected');
   const { reading, busy, problem, read, clear } = useVehicleFaults({ demo, connected, vehicleId });
-  const vehicleName = useVehicles().data?.find(({ id }) => id === vehicleId)?.name;
+  const vehicleName = useVehicle(vehicleId)?.name;
   const [confirming, setConfirming] = useState(false);
   if (!connected && !reading) return null;
 
@@ -43,7 +43,7 @@ function FaultCodes({ demo, vehicleId }: Props): ReactElement | null {
       ))}
       {reading && (
         <Text variant="small" tone="secondary">
-          {`Read from ${source} on ${formatDateTime(reading.readAt)}`}
+          {`Read from ${source} on ${formatDayAndTime(reading.readAt)}`}
         </Text>
       )}
       {problem && <Notice status="bad" message={problem} />}

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
 
-import { Button, TextField } from '@/components/ui';
+import { Button, FormTextField } from '@/components/ui';
 import { useChangeSettings, useSetting } from '@/hooks/useSettings';
 import { settingsSchema } from '@/lib/settings';
 
@@ -26,16 +26,6 @@ const addressSchema = z.object({
     .pipe(z.number('Enter a port from 1 to 65535.')),
 });
 
-const FIELDS = [
-  {
-    name: 'wifiHost',
-    label: 'Host',
-    hint: 'Join the adapter’s Wi-Fi network first. Its address is on its label or in its manual.',
-    inputMode: 'url',
-  },
-  { name: 'wifiPort', label: 'Port', hint: undefined, inputMode: 'numeric' },
-] as const;
-
 export function WifiForm(): ReactElement {
   const host = useSetting('wifiHost');
   const port = useSetting('wifiPort');
@@ -48,29 +38,19 @@ export function WifiForm(): ReactElement {
     Keyboard.dismiss();
     changeSettings(address);
   });
+  const field = { control, onSubmitEditing: () => void connect() };
 
   return (
     <>
-      {FIELDS.map(({ name, ...input }) => (
-        <Controller
-          key={name}
-          name={name}
-          control={control}
-          render={({ field, fieldState }) => (
-            <TextField
-              {...input}
-              ref={field.ref}
-              value={field.value}
-              onChangeText={field.onChange}
-              onBlur={field.onBlur}
-              onSubmitEditing={() => void connect()}
-              error={fieldState.error?.message}
-              autoCapitalize="none"
-              autoCorrect={false}
-            />
-          )}
-        />
-      ))}
+      <FormTextField
+        {...field}
+        name="wifiHost"
+        label="Host"
+        hint="Join the adapter’s Wi-Fi network first. Its address is on its label or in its manual."
+        inputMode="url"
+        autoCapitalize="none"
+      />
+      <FormTextField {...field} name="wifiPort" label="Port" inputMode="numeric" />
       <Button label="Connect" onPress={() => void connect()} />
     </>
   );

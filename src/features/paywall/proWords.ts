@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui';
-import { formatDate } from '@/helpers/formatTime';
+import { formatDay } from '@/helpers/formatTime';
 import type { Entitlement } from '@/lib/billing';
 import { FREE_DRIVES, FREE_RUNS_PER_MONTH, type ProFeature } from '@/lib/plan';
 
@@ -24,4 +24,4 @@ export const BENEFITS: readonly { icon: IconName; text: string }[] = [
 ];
 
 export const describeEntitlement = ({ expiresAt }: Entitlement): string =>
-  expiresAt === null ? 'Lifetime plan' : `Yearly plan, until ${formatDate(expiresAt)}`;
+  expiresAt === null ? 'Lifetime plan' : `Yearly plan, until ${formatDay(expiresAt)}`;

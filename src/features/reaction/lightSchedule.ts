@@ -11,7 +11,7 @@ const GREEN_HOLD_S = 5;
 const DEMO_REACTION_S = 0.3;
 
 /** In seconds from now. */
-export interface LightSchedule {
+interface LightSchedule {
   ambersS: number[];
   greenS: number;
   restartS: number;

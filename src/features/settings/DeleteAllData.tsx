@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 
-import { ConfirmDialog, Notice, Row, RowGroup } from '@/components/ui';
+import { ConfirmDialog, FailureNotice, Row, RowGroup } from '@/components/ui';
 import { useDeleteAllData } from '@/hooks/useDeleteAllData';
-import { messageOf } from '@/lib/errors';
 
 export function DeleteAllData(): ReactElement {
   const [confirming, setConfirming] = useState(false);
@@ -18,12 +17,10 @@ export function DeleteAllData(): ReactElement {
           onPress={() => setConfirming(true)}
         />
       </RowGroup>
-      {deletion.error && (
-        <Notice
-          status="bad"
-          message={messageOf(deletion.error, 'Your data couldn’t all be deleted. Try again.')}
-        />
-      )}
+      <FailureNotice
+        error={deletion.error}
+        fallback="Your data couldn’t all be deleted. Try again."
+      />
       <ConfirmDialog
         visible={confirming}
         title="Delete all data?"

@@ -3,11 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { DriveBadges } from '@/features/slip/DriveBadges';
 import { driveCaveats } from '@/features/slip/driveCaveats';
+import { DriveHeader } from '@/features/slip/DriveHeader';
 import { driveSetup, vehicleLabel } from '@/features/slip/driveWords';
 import { EstimateNote } from '@/features/slip/EstimateNote';
-import { formatDateTime } from '@/helpers/formatTime';
+import { formatDayAndTime } from '@/helpers/formatTime';
 import type { Drive } from '@/lib/model';
 import { colors, spacing } from '@/theme';
 
@@ -23,22 +23,17 @@ export function CardFrame({ drive, onPanel, children }: Props): ReactElement {
   const secondary = onPanel ? 'onPanelSecondary' : 'secondary';
   return (
     <View style={[styles.card, { backgroundColor: onPanel ? colors.panel : colors.card }]}>
-      <View style={styles.header}>
-        <View style={styles.grow}>
-          <Text variant="heading" tone={primary}>
-            {vehicleLabel(drive)}
-          </Text>
-          <Text variant="small" tone={secondary}>
-            {driveSetup(drive)}
-          </Text>
-          <Text variant="small" tone={secondary}>
-            {formatDateTime(drive.startedAt)}
-          </Text>
-        </View>
-        <View style={styles.badges}>
-          <DriveBadges drive={drive} />
-        </View>
-      </View>
+      <DriveHeader drive={drive}>
+        <Text variant="heading" tone={primary}>
+          {vehicleLabel(drive)}
+        </Text>
+        <Text variant="small" tone={secondary}>
+          {driveSetup(drive)}
+        </Text>
+        <Text variant="small" tone={secondary}>
+          {formatDayAndTime(drive.startedAt)}
+        </Text>
+      </DriveHeader>
       {children}
       <View style={styles.notes}>
         {driveCaveats(drive).map(({ message }) => (
@@ -57,8 +52,5 @@ export function CardFrame({ drive, onPanel, children }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg, padding: spacing.gutter },
-  header: { flexDirection: 'row', gap: spacing.sm },
-  grow: { flex: 1 },
-  badges: { alignItems: 'flex-end', gap: spacing.xs },
   notes: { gap: spacing.xs },
 });

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Notice, Row, RowGroup } from '@/components/ui';
+import { FailureNotice, Row, RowGroup } from '@/components/ui';
 import { exportTitle } from '@/features/slip/driveWords';
 import { useShareRecording } from '@/hooks/useExports';
 import { useOpenPaywall } from '@/hooks/usePlan';
-import { messageOf } from '@/lib/errors';
 import type { Drive } from '@/lib/model';
 
 export function ExportRecordingRow({ drive }: { drive: Drive }): ReactElement {
@@ -26,9 +25,7 @@ export function ExportRecordingRow({ drive }: { drive: Drive }): ReactElement {
           }
         />
       </RowGroup>
-      {error && (
-        <Notice status="bad" message={messageOf(error, 'The file wasn’t exported. Try again.')} />
-      )}
+      <FailureNotice error={error} fallback="The file wasn’t exported. Try again." />
     </>
   );
 }

@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Notice, Text } from '@/components/ui';
+import { Button, FailureNotice, Progress, Text } from '@/components/ui';
 import type { Stretch } from '@/features/analysis/stretch';
 import { useShareClip } from '@/hooks/useExports';
 import { useOpenPaywall, usePlan } from '@/hooks/usePlan';
 import { useSetting } from '@/hooks/useSettings';
-import { messageOf } from '@/lib/errors';
 import type { Drive } from '@/lib/model';
-import { colors, radii, spacing } from '@/theme';
-import { PROGRESS_HEIGHT } from '@/theme/results';
+import { spacing } from '@/theme';
 
 import { analysisClip } from './analysisClip';
 
@@ -30,31 +28,18 @@ export function ExportVideo({ drive, stretch }: Props): ReactElement {
     const percent = Math.round(progress * 100);
     return (
       <View style={styles.row}>
-        <View
-          accessible
-          role="progressbar"
-          aria-label="Making the video"
-          aria-valuemin={0}
-          aria-valuemax={100}
-          aria-valuenow={percent}
-          style={styles.progress}
-        >
+        <Progress label="Making the video" percent={percent}>
           <Text variant="detail" tabular>
             Making the video, {percent}%
           </Text>
-          <View style={styles.track}>
-            <View style={[styles.done, { width: `${percent}%` }]} />
-          </View>
-        </View>
+        </Progress>
         <Button variant="tonal" label="Cancel" onPress={cancel} />
       </View>
     );
   }
   return (
     <>
-      {error && (
-        <Notice status="bad" message={messageOf(error, 'The video wasn’t exported. Try again.')} />
-      )}
+      <FailureNotice error={error} fallback="The video wasn’t exported. Try again." />
       <Button
         label="Export video"
         icon="film-outline"
@@ -69,7 +54,4 @@ export function ExportVideo({ drive, stretch }: Props): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  progress: { flex: 1, gap: spacing.sm },
-  track: { backgroundColor: colors.hairline, borderRadius: radii.round, overflow: 'hidden' },
-  done: { height: PROGRESS_HEIGHT, backgroundColor: colors.accent },
 });

@@ -4,9 +4,9 @@ import { scaleLinear } from 'd3-scale';
 import { thinnedValues } from '@/features/analysis/chartLayout';
 import { colouredRoute, routeRuns } from '@/features/analysis/map/colouredRoute';
 import { fitRoute } from '@/features/analysis/map/fitRoute';
-import { formatElapsed } from '@/features/analysis/sampleWords';
 import { stretchEnd, type Stretch } from '@/features/analysis/stretch';
 import { exportTitle } from '@/features/slip/driveWords';
+import { formatSpan } from '@/helpers/formatTime';
 import { formatG, formatLean, formatSpeed, NO_VALUE, type SpeedUnit } from '@/helpers/formatUnits';
 import type { Drive, DriveSample } from '@/lib/model';
 import type { Clip, ClipPoint, ClipShape } from '@/services/video/VideoExporter';
@@ -68,7 +68,7 @@ export function analysisClip(drive: Drive, stretch: Stretch, unit: SpeedUnit): C
     const onCurve = { x: x(positions[index]), y: y(sample.speedMps) };
     const texts = [
       formatSpeed(sample.speedMps, unit),
-      formatElapsed(sample.tMs - startMs),
+      formatSpan(sample.tMs - startMs),
       forceText(sample, showsLean),
     ];
     return [

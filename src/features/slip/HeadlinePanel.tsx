@@ -7,7 +7,7 @@ import type { Drive } from '@/lib/model';
 import { FREE_RUNS_PER_MONTH } from '@/lib/plan';
 import { colors, radii, sizes, spacing, statusColors } from '@/theme';
 
-import { DriveBadges } from './DriveBadges';
+import { DriveHeader } from './DriveHeader';
 import { driveSetup, vehicleLabel } from './driveWords';
 import { EstimateNote } from './EstimateNote';
 import { HeadlineFigure } from './HeadlineFigure';
@@ -29,19 +29,14 @@ export function HeadlinePanel({ drive, line }: { drive: Drive; line: ResultLine 
   const openPaywall = useOpenPaywall();
   return (
     <View style={styles.panel}>
-      <View style={[styles.row, styles.top]}>
-        <View style={styles.grow}>
-          <Text tone="onPanel" medium>
-            {vehicleLabel(drive)}
-          </Text>
-          <Text variant="detail" tone="onPanelSecondary">
-            {driveSetup(drive)}
-          </Text>
-        </View>
-        <View style={styles.badges}>
-          <DriveBadges drive={drive} />
-        </View>
-      </View>
+      <DriveHeader drive={drive}>
+        <Text tone="onPanel" medium>
+          {vehicleLabel(drive)}
+        </Text>
+        <Text variant="detail" tone="onPanelSecondary">
+          {driveSetup(drive)}
+        </Text>
+      </DriveHeader>
       <View style={styles.result}>
         <HeadlineFigure line={line} />
         {line.comparison && <Standing {...line.comparison} />}
@@ -73,8 +68,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  top: { alignItems: 'flex-start' },
-  badges: { alignItems: 'flex-end', gap: spacing.xs },
   result: { gap: spacing.xs },
   grow: { flex: 1 },
 });

@@ -1,4 +1,4 @@
-import { formatDuration, formatSeconds } from '@/helpers/formatTime';
+import { formatSpan } from '@/helpers/formatTime';
 import { formatG, formatLean, formatLength, formatSpeed, type Units } from '@/helpers/formatUnits';
 import type { Drive } from '@/lib/model';
 
@@ -6,22 +6,17 @@ import type { ResultLine } from './ResultLine';
 
 type Figures = Pick<Drive, 'mode' | 'topSpeedMps' | 'distanceM' | 'durationMs' | 'peaks'>;
 
-const MINUTE_MS = 60_000;
-
 export const topSpeedLine = (drive: Pick<Drive, 'topSpeedMps'>, units: Units): ResultLine => ({
   label: 'Top speed',
   value: formatSpeed(drive.topSpeedMps, units.speed),
 });
-
-const durationText = (ms: number): string =>
-  ms < MINUTE_MS ? `${formatSeconds(ms, 1)} s` : formatDuration(ms);
 
 export function overviewLines(drive: Figures, units: Units): ResultLine[] {
   const { peaks, durationMs } = drive;
   const lines: ResultLine[] = [
     topSpeedLine(drive, units),
     { label: 'Distance', value: formatLength(drive.distanceM, units.distance) },
-    { label: 'Duration', value: durationMs === null ? null : durationText(durationMs) },
+    { label: 'Duration', value: durationMs === null ? null : formatSpan(durationMs, 1) },
   ];
   if (!peaks) return lines;
   return [

@@ -3,11 +3,9 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button, Notice, Sheet } from '@/components/ui';
-import { FormTextField } from '@/features/garage/FormTextField';
+import { Button, FailureNotice, FormTextField, Sheet } from '@/components/ui';
 import { nameSchema } from '@/features/garage/vehicleSchema';
 import { useRenameTrack } from '@/hooks/useTracks';
-import { messageOf } from '@/lib/errors';
 import type { Track } from '@/lib/model';
 
 const trackSchema = z.object({ name: nameSchema });
@@ -36,9 +34,7 @@ export function RenameTrackSheet({ track, onClose }: Props): ReactElement {
         selectTextOnFocus
         onSubmitEditing={() => save()}
       />
-      {error && (
-        <Notice status="bad" message={messageOf(error, 'The name wasn’t saved. Try again.')} />
-      )}
+      <FailureNotice error={error} fallback="The name wasn’t saved. Try again." />
       <Button label="Save name" busy={isPending} onPress={save} />
     </Sheet>
   );

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, ConfirmDialog, Notice, Text } from '@/components/ui';
+import { Button, Card, ConfirmDialog, FailureNotice, Text } from '@/components/ui';
 import { formatLength } from '@/helpers/formatUnits';
 import { formatCount } from '@/helpers/formatWords';
 import { useSetting } from '@/hooks/useSettings';
 import { useDeleteTrack } from '@/hooks/useTracks';
-import { messageOf } from '@/lib/errors';
 import type { Track } from '@/lib/model';
 import { spacing } from '@/theme';
 
@@ -33,9 +32,7 @@ export function TrackCard({ track }: { track: Track }): ReactElement {
           </Text>
         </View>
       </View>
-      {error && (
-        <Notice status="bad" message={messageOf(error, 'The track wasn’t deleted. Try again.')} />
-      )}
+      <FailureNotice error={error} fallback="The track wasn’t deleted. Try again." />
       <View style={styles.row}>
         <Button
           variant="tonal"

@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import type { Course } from '@/engine/laps/types';
 import { fitRoute } from '@/features/analysis/map/fitRoute';
-import { svgPath } from '@/features/analysis/svgPath';
+import { linePath } from '@/helpers/geometry';
 import { colors } from '@/theme';
 import { TRACK_OUTLINE } from '@/theme/results';
 
@@ -17,7 +17,7 @@ export function TrackOutline({ course }: { course: Course }): ReactElement {
   return (
     <Svg width={side} height={side} aria-hidden>
       <Path
-        d={`${svgPath(points)}Z`}
+        d={`${linePath(points)}Z`}
         fill="none"
         stroke={colors.accent}
         strokeWidth={lineWidth}

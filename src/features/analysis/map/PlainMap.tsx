@@ -3,10 +3,10 @@ import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { useWidth } from '@/components/ui';
+import { linePath } from '@/helpers/geometry';
 import { MAP, SPEED_COLOURS } from '@/theme/results';
 
-import { svgPath } from '../svgPath';
-import { useWidth } from '../useWidth';
 import { routeRuns } from './colouredRoute';
 import { fitRoute } from './fitRoute';
 import type { SizedMapProps } from './MapProps';
@@ -30,7 +30,7 @@ export function PlainMap({ route, marker, height }: SizedMapProps): ReactElement
         {groups(routeRuns(route), (run) => run.band).map(([band, runs]) => (
           <Path
             key={band}
-            d={runs.map((run) => svgPath(run.points.map(project))).join('')}
+            d={runs.map((run) => linePath(run.points.map(project))).join('')}
             fill="none"
             stroke={SPEED_COLOURS[band]}
             strokeWidth={MAP.routeWidth}

@@ -11,7 +11,7 @@ export interface ColouredRoute<Point extends RoutePoint = RoutePoint> {
   fastestMps: number;
 }
 
-export interface RouteRun {
+interface RouteRun {
   /** An index into `SPEED_COLOURS`. */
   band: number;
   /** Shares its last point with the next run, so that the line has no gaps. */

@@ -33,7 +33,7 @@ interface Box {
   height: number;
 }
 
-export type Projection = (position: Position) => { x: number; y: number };
+type Projection = (position: Position) => { x: number; y: number };
 
 /** Fits the route into the box, north up and undistorted. */
 export function fitRoute(points: Position[], box: Box): Projection {

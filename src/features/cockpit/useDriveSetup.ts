@@ -1,20 +1,11 @@
 import { useMemo } from 'react';
 
+import { useChosenVehicle } from '@/features/garage/useVehicle';
 import type { DriveSetup } from '@/features/gauges/GaugeContext';
-import { formatSpeed } from '@/helpers/formatUnits';
 import { useIsPro } from '@/hooks/useIsPro';
-import { usePermissions } from '@/hooks/usePermissions';
 import { useRecorderStatus } from '@/hooks/useRecorder';
 import { useSetting } from '@/hooks/useSettings';
-import { useVehicles } from '@/hooks/useVehicles';
-import type { Vehicle, VehicleType } from '@/lib/model';
-
-import type { CockpitFacts } from './headline';
-
-export function useChosenVehicle(): Vehicle | null {
-  const vehicleId = useSetting('vehicleId');
-  return useVehicles().data?.find(({ id }) => id === vehicleId) ?? null;
-}
+import type { VehicleType } from '@/lib/model';
 
 /** What the gauges need. It changes when a drive starts or ends, never with a frame. */
 export function useDriveSetup(): DriveSetup {
@@ -42,18 +33,4 @@ export function useDriveSetup(): DriveSetup {
       timesHidden: drive?.withheld ?? (!isPro && !!last?.withheld),
     };
   }, [mode, units, vehicleType, entrySpeedMps, drive, lastFinished, isDemo, isPro]);
-}
-
-export function useCockpitFacts(setup: DriveSetup): CockpitFacts {
-  const { location } = usePermissions();
-  const isBorrowed = useRecorderStatus(({ source }) => source === 'demo' || source === 'file');
-  return {
-    mode: setup.mode,
-    entrySpeed: formatSpeed(setup.entrySpeedMps, setup.units.speed),
-    timesHidden: setup.timesHidden,
-    locationBlocked: !isBorrowed && location !== 'granted' && location !== 'unknown',
-    sourceError: useRecorderStatus(({ sourceError }) => sourceError),
-    saveError: useRecorderStatus(({ saveError }) => saveError),
-    openingFile: useRecorderStatus(({ importProgress }) => importProgress !== null),
-  };
 }

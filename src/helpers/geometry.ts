@@ -35,7 +35,7 @@ export function arcPath(centre: Point, radius: number, fromDeg: number, toDeg: n
 export function linePath(points: readonly Point[]): string {
   if (points.length === 0) return NO_PATH;
   const tenths = (value: number): number => Math.round(value * 10) / 10;
-  return `M${points.map(({ x, y }) => `${tenths(x)} ${tenths(y)}`).join('L')}`;
+  return `M${points.map(({ x, y }) => `${tenths(x)},${tenths(y)}`).join('L')}`;
 }
 
 /** Radial strokes, such as a dial's ticks. */

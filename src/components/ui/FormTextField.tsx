@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 
-import { TextField } from '@/components/ui';
+import { TextField } from './TextField';
 
 type Props<Values extends FieldValues, Output> = ComponentProps<typeof TextField> & {
   control: Control<Values, unknown, Output>;
