@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import { UserFacingError } from '@/lib/errors';
 
 import type { SqlConnection } from './connection';
@@ -18,14 +20,12 @@ function explained(cause: unknown, message: string): UserFacingError {
 /** One connection and one queue, so that no read or write meets another's open transaction. */
 export class Database {
   private connection: SqlConnection | null = null;
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
 
   constructor(private readonly open: () => Promise<SqlConnection>) {}
 
   read<Result>(work: Work<Result>): Promise<Result> {
-    const result = this.queue.then(async () => work(await this.connect()));
-    this.queue = result.catch(() => {});
-    return result;
+    return this.inTurn(async () => work(await this.connect()));
   }
 
   /** All of the work is stored, or none of it. */

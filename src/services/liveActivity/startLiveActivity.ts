@@ -18,7 +18,7 @@ export function startLiveActivity(recorder: Recorder, getUnits: () => Units): Un
   // iOS starts no activity in the background, so one is started as the app leaves the screen.
   let awaitingDrive = false;
 
-  /** In order, so that a slow update can't bring an ended activity back. */
+  /** In order, so that a slow update can't bring an ended activity back, and at once if it can. */
   function call(action: () => Promise<void>): void {
     calls = (callsInFlight++ === 0 ? action() : calls.then(action))
       // The user may have turned the area off or swiped the activity away. Timing goes on.

@@ -1,5 +1,8 @@
+import pLimit from 'p-limit';
+
 import { messageOf, UserFacingError } from '@/lib/errors';
 import { Listeners } from '@/services/recorder/Listeners';
+import { setDeadline } from '@/services/timers/deadlines';
 
 import { CommandChannel } from './elm327/CommandChannel';
 import { Elm327Client } from './elm327/Elm327Client';
@@ -19,7 +22,7 @@ export interface Adapter {
 interface Session {
   channel: CommandChannel | null;
   client: Elm327Client | null;
-  retryTimer?: ReturnType<typeof setTimeout>;
+  cancelRetry?(): void;
 }
 
 /** Keeps one adapter connected, retrying for as long as it is wanted, and holds its values. */
@@ -27,7 +30,7 @@ export class ObdConnection {
   private state = OBD_OFF;
   private valuesReadAt = 0;
   private session: Session | null = null;
-  private realAttempt: Promise<void> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
   private readonly listeners = new Listeners();
 
   readonly getState = (): ObdState => this.state;
@@ -44,7 +47,7 @@ export class ObdConnection {
     const { session } = this;
     if (!session) return;
     this.session = null;
-    clearTimeout(session.retryTimer);
+    session.cancelRetry?.();
     session.channel?.close();
     this.update(OBD_OFF);
   }
@@ -72,8 +75,7 @@ export class ObdConnection {
   private startAttempt(adapter: Adapter, session: Session): void {
     const attempt = (): Promise<void> => this.attempt(adapter, session);
     // An adapter takes one connection, so an abandoned attempt must let go of it first.
-    if (adapter.demo) void attempt();
-    else this.realAttempt = this.realAttempt.then(attempt);
+    void (adapter.demo ? attempt() : this.inTurn(attempt));
   }
 
   private async attempt(adapter: Adapter, session: Session): Promise<void> {
@@ -89,7 +91,7 @@ export class ObdConnection {
       });
     } catch (error) {
       if (session !== this.session) return;
-      session.retryTimer = setTimeout(() => this.startAttempt(adapter, session), RETRY_DELAY_MS);
+      session.cancelRetry = setDeadline(() => this.startAttempt(adapter, session), RETRY_DELAY_MS);
       this.update({
         status: this.state.status === 'connecting' ? 'connecting' : 'lost',
         problem: messageOf(error, 'The adapter can’t be reached.'),

@@ -1,6 +1,7 @@
 import { messageOf } from '@/lib/errors';
 import type { Database } from '@/services/database/Database';
 import { saveDriveChanges } from '@/services/database/driveWrites';
+import { setDeadline } from '@/services/timers/deadlines';
 
 import type { DriveDraft } from './DriveDraft';
 import { Listeners } from './Listeners';
@@ -16,8 +17,8 @@ export class DriveWriter {
   private readonly drafts = new Map<string, DriveDraft>();
   private writing: Promise<void> = Promise.resolve();
   private isWriteWaiting = false;
-  private failedAt: number | null = null;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+  /** Set while a failed write waits to be tried again. */
+  private cancelDeadline: (() => void) | null = null;
 
   constructor(private readonly database: Database) {}
 
@@ -37,11 +38,9 @@ export class DriveWriter {
     this.drafts.clear();
   }
 
-  /** The once-a-second save. It also retries, since a locked Android phone runs no timers. */
+  /** The once-a-second save. After a failure it leaves storage alone until the retry. */
   saveRoutinely(): void {
-    if (this.failedAt === null || Math.abs(Date.now() - this.failedAt) >= RETRY_MS) {
-      void this.save();
-    }
+    if (!this.cancelDeadline) void this.save();
   }
 
   /** Resolves, and never rejects, once all that the drafts now hold has been tried. */
@@ -59,7 +58,8 @@ export class DriveWriter {
   }
 
   cancelRetry(): void {
-    clearTimeout(this.retryTimer);
+    this.cancelDeadline?.();
+    this.cancelDeadline = null;
   }
 
   private async write(): Promise<void> {
@@ -70,8 +70,7 @@ export class DriveWriter {
     for (const draft of [...this.drafts.values()]) {
       await this.writeDraft(draft).catch((cause: unknown) => (error = messageOf(cause)));
     }
-    this.failedAt = error === null ? null : Date.now();
-    if (error !== null) this.retryTimer = setTimeout(() => void this.save(), RETRY_MS);
+    if (error !== null) this.cancelDeadline = setDeadline(() => void this.save(), RETRY_MS);
     this.errors.notify(error);
   }
 

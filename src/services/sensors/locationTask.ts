@@ -8,6 +8,9 @@ import {
   type LocationOptions,
 } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
+import pLimit from 'p-limit';
+
+import { fireDueDeadlines } from '@/services/timers/deadlines';
 
 import type { LocationListener } from './types';
 
@@ -23,13 +26,7 @@ export const GPS_OPTIONS: LocationOptions = {
 
 let listener: LocationListener | null = null;
 /** Starts and stops take turns, so that the last one asked for holds. */
-let lastCommand: Promise<unknown> = Promise.resolve();
-
-function inTurn(command: () => Promise<void>): Promise<void> {
-  const result = lastCommand.then(command);
-  lastCommand = result.catch(() => {});
-  return result;
-}
+const inTurn = pLimit(1);
 
 export function startLocationTask(newListener: LocationListener): Promise<void> {
   listener = newListener;
@@ -61,6 +58,7 @@ export function stopLocationTask(): Promise<void> {
 export function registerLocationTask(): void {
   // After an error, such as a moment with no position, the data holds no locations.
   defineTask<{ locations?: LocationObject[] } | null>(TASK_NAME, async ({ data }) => {
+    fireDueDeadlines();
     if (!listener) await stopLocationTask();
     else if (data?.locations) listener(data.locations, 'task');
   });

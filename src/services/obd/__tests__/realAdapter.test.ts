@@ -1,4 +1,8 @@
+import { setTimeout as realSleep } from 'node:timers/promises';
+
 import { fakeRadio } from 'react-native-ble-plx';
+
+import { registerLocationTask } from '@/services/sensors/locationTask';
 
 import {
   ENGINE_VALUES,
@@ -8,6 +12,7 @@ import {
   serveAdapter,
   USUAL_BLE_SERVICES,
 } from '../../../../__integration__/support/fakeAdapter';
+import { fakePhone } from '../../../../__integration__/support/fakePhone';
 import { bleLink } from '../links/ble';
 import { wifiLink } from '../links/wifi';
 import { ObdConnection } from '../ObdConnection';
@@ -205,6 +210,25 @@ describe.each([
     jest.setSystemTime(Date.now() + 2500);
     expect(state().status).toBe('connected');
     expect(connection.valuesForSample({ demo: false })).toBeNull();
+  });
+
+  it('is found to be lost, and is back, on a locked phone whose timers have stopped', async () => {
+    async function secondsOfFixesUntil(status) {
+      let seconds = 0;
+      for (; state().status !== status && seconds < 30; seconds++) {
+        jest.setSystemTime(Date.now() + 1000);
+        await fakePhone.task({ data: { locations: [] } });
+        for (let turn = 0; turn < 100 && state().status !== status; turn++) await realSleep(1);
+      }
+      return seconds;
+    }
+    registerLocationTask();
+    await connect();
+    const sound = adapter.deliver;
+    adapter.deliver = () => {};
+    expect(await secondsOfFixesUntil('lost')).toBeLessThan(10);
+    adapter.deliver = sound;
+    expect(await secondsOfFixesUntil('connected')).toBeLessThan(10);
   });
 
   it('asks for the ignition, and connects once it is on', async () => {

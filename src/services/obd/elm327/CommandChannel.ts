@@ -1,4 +1,7 @@
+import pLimit from 'p-limit';
+
 import { UserFacingError } from '@/lib/errors';
+import { setDeadline } from '@/services/timers/deadlines';
 
 import type { AdapterLink, OpenLink } from '../links/link';
 
@@ -34,7 +37,7 @@ export class CommandChannel {
   private link: AdapterLink | undefined;
   private received = '';
   private waiter: Waiter | null = null;
-  private queue: Promise<unknown> = Promise.resolve();
+  private readonly inTurn = pLimit(1);
   private closed = false;
 
   static async open(openLink: OpenLink): Promise<CommandChannel> {
@@ -48,9 +51,7 @@ export class CommandChannel {
 
   /** Null when no answer came in time. Rejects once the link has closed. */
   ask<Answer>(request: Request<Answer>): Promise<Answer | null> {
-    const answer = this.queue.then(() => this.exchange(request));
-    this.queue = answer.catch(() => undefined);
-    return answer;
+    return this.inTurn(() => this.exchange(request));
   }
 
   close(): void {
@@ -65,10 +66,10 @@ export class CommandChannel {
     read,
   }: Request<Answer>): Promise<Answer | null> {
     if (this.closed) throw closedError();
-    let timer: ReturnType<typeof setTimeout> | undefined;
+    let cancelTimeout: (() => void) | undefined;
     try {
       return await new Promise<Answer | null>((resolve, reject) => {
-        timer = setTimeout(() => resolve(null), timeoutMs);
+        cancelTimeout = setDeadline(() => resolve(null), timeoutMs);
         this.received = '';
         this.waiter = {
           onReply: (lines) => {
@@ -80,7 +81,7 @@ export class CommandChannel {
         this.link?.write(`${command}\r`).catch(() => this.close());
       });
     } finally {
-      clearTimeout(timer);
+      cancelTimeout?.();
       this.waiter = null;
     }
   }
