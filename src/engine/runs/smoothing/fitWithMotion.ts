@@ -52,10 +52,11 @@ export function fitWithMotion(window: RunWindow): { pass: Pass; onset: Onset } |
     pitchShare: [PRIOR.pitchShare, PRIOR.pitchShareSigma ** 2],
   };
   const { lagS } = searchLag(window, carrier.speedMps);
-  let pass = refine(problem, firstGuess(window, carrier, lagS), priors);
-  for (let i = 1; i < FIT.openPasses; i++) pass = refine(problem, pass.guess, priors);
+  const sketch = { ...problem, epochsS: epochsOf(carrier, FIT.openCoarseness) };
+  let pass = refine(sketch, firstGuess(window, carrier, lagS), priors);
+  for (let i = 1; i < FIT.openPasses; i++) pass = refine(sketch, pass.guess, priors);
   priors.smoothingShare = narrowedPrior(pass, priors, 'smoothingShare', LAG.smoothing);
-  pass = refine(problem, pass.guess, priors);
+  pass = refine(sketch, pass.guess, priors);
   priors.positionLagS = narrowedPrior(pass, priors, 'positionLagS', LAG.position);
   for (let i = 0; i < FIT.closingPasses; i++) pass = refine(problem, pass.guess, priors);
   return { pass, onset };

@@ -34,9 +34,9 @@ export function firstGuess(window: RunWindow, carrier: Carrier, speedLagS: numbe
   };
 }
 
-export function epochsOf({ speedMps: { timesS } }: Carrier): number[] {
+export function epochsOf({ speedMps: { timesS } }: Carrier, coarseness = 1): number[] {
   const [fromS, toS] = [timesS[0], timesS[timesS.length - 1]];
-  const spanS = Math.max(FIT.shortestEpochS, (toS - fromS) / FIT.epochs);
+  const spanS = coarseness * Math.max(FIT.shortestEpochS, (toS - fromS) / FIT.epochs);
   return steps(fromS, toS + spanS, spanS);
 }
 

@@ -21,8 +21,6 @@ export interface Smoothed<Kind> {
   covariance(epoch: number, a: number, b: number): number;
   /** For each kind of noise: how much of it was found, and how much its variances foretold. */
   noise: Map<Kind, { found: number; foretold: number }>;
-  /** −2 × the log likelihood, less a constant. */
-  misfit: number;
 }
 
 /** A Kalman filter with the Bryson–Frazier backward pass, which needs no matrix inverse. */
@@ -35,7 +33,6 @@ export function smooth<Kind>(
   const covariance = new Covariance(size);
   priors.forEach(([, variance], i) => covariance.addVariance(i, variance));
 
-  let misfit = 0;
   const passes = epochs.map(({ flows, wander, observations }) => {
     for (const [target, sources] of flows) {
       state[target] += weighted(sources, state);
@@ -49,7 +46,6 @@ export function smooth<Kind>(
       const surprise = (value - weighted(weights, state)) / total;
       for (let i = 0; i < size; i++) state[i] += spread[i] * surprise;
       covariance.addOuter(spread, -1 / total);
-      misfit += Math.log(total) + surprise * surprise * total;
       return { spread, total, surprise };
     });
     return { ...predicted, updates };
@@ -76,14 +72,17 @@ export function smooth<Kind>(
       const certainty = 1 / total + inner(spread, 0, informed) / total ** 2;
       tally(kind, variance, residual, certainty);
       const { cells } = information;
-      for (const [a, weight] of weights) {
+      for (let w = 0; w < weights.length; w++) {
+        const a = weights[w][0];
+        const weight = weights[w][1];
+        const share = weight / total;
         score[a] += weight * residual;
         for (let i = 0; i < size; i++) {
-          const change = (weight * informed[i]) / total;
+          const change = share * informed[i];
           cells[a * size + i] -= change;
           cells[i * size + a] -= change;
         }
-        for (const [b, other] of weights) cells[a * size + b] += weight * other * certainty;
+        for (const other of weights) cells[a * size + other[0]] += weight * other[1] * certainty;
       }
     }
     for (let i = 0; i < size; i++) pass.state[i] += inner(pass.cells, i * size, score);
@@ -109,7 +108,6 @@ export function smooth<Kind>(
       );
     },
     noise,
-    misfit,
   };
 }
 

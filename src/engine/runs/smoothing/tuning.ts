@@ -116,6 +116,8 @@ export const FIT = {
   /** Passes before and after the lags' hypotheses are weighed. */
   openPasses: 4,
   closingPasses: 1,
+  /** The early passes only find lags and noise levels, so their epochs are this much longer. */
+  openCoarseness: 2.5,
   gpsOnlyPasses: 6,
   outlierSigmas: 3.5,
   /** Before the first pass the guess itself is rough, so an outlier must lie further out. */
