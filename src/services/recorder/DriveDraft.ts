@@ -28,7 +28,8 @@ export class DriveDraft {
 
   addReading(reading: Reading): void {
     packReading(this.readingPacker, reading);
-    if (reading.kind === 'motion') {
+    // The engine uses motion only with a gyroscope.
+    if (reading.kind === 'motion' && reading.gx !== null) {
       this.lastMotionS = reading.timeS;
       if (this.motionUse === 'none') {
         this.motionUse = reading.timeS < this.header.startS + MOTION_GAP_S ? 'full' : 'partial';

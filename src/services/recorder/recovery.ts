@@ -24,21 +24,27 @@ interface Salvage {
 }
 
 /** A run has no results until it is smoothed, so its readings go through a fresh engine. */
-async function replayRun(database: Database, header: DriveHeader): Promise<Salvage> {
-  const readings = await database.read((sql) => readPacked(sql, 'readings', header.id));
-  const samples = await database.read((sql) => readPacked(sql, 'samples', header.id));
+function replayRun(header: DriveHeader, readings: string, samples: string): Salvage {
   let result: DriveResult | null = null;
   const engine = new Engine({ ...optionsOf(header), knownCourses: [] }, (event) => {
     if (event.type === 'driveEnded') result = event.result;
   });
   engine.setGreenLight(header.greenLightS);
-  for (const reading of unpackReadings(readings.join(''))) engine.push(reading);
+  for (const reading of unpackReadings(readings)) engine.push(reading);
   engine.finish();
-  const engineHistory = unpackSamples(samples.join('')).map((values) => ({
-    tMs: values.tMs,
-    values,
-  }));
+  const engineHistory = unpackSamples(samples).map((values) => ({ tMs: values.tMs, values }));
   return { result, engineHistory };
+}
+
+async function salvageRun(database: Database, header: DriveHeader): Promise<Salvage> {
+  const readings = await database.read((sql) => readPacked(sql, 'readings', header.id));
+  const samples = await database.read((sql) => readPacked(sql, 'samples', header.id));
+  try {
+    return replayRun(header, readings.join(''), samples.join(''));
+  } catch {
+    // This may be what closed the app, and it would fail again at every launch.
+    return takeLastSave(database, header);
+  }
 }
 
 /** Other drives save their totals and laps as they go, so any length recovers at once. */
@@ -65,7 +71,7 @@ export async function recoverDrives(pipeline: Pipeline): Promise<void> {
   );
   for (const id of ids) {
     const header = await database.read((sql) => readHeader(sql, id));
-    const salvage = isRun(header) ? replayRun : takeLastSave;
+    const salvage = isRun(header) ? salvageRun : takeLastSave;
     const { result, engineHistory } = await salvage(database, header);
     const draft = new DriveDraft(header);
     draft.ending = result
