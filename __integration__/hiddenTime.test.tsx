@@ -82,7 +82,7 @@ it.each([
 
   // Neither file can be made, and there is no curve to read the time from.
   const [{ id }] = await data.library.driveList(false);
-  await expect(data.library.recordingText(id, false)).rejects.toThrow(/needs Pro/);
+  await expect(data.library.recordingParts(id, false)).rejects.toThrow(/needs Pro/);
   await press('Analyse');
   expect(screen.queryByTestId('speed-chart')).toBeNull();
   await press('Export video, Pro');

@@ -9,6 +9,7 @@ import { registerLocationTask } from '@/services/sensors/locationTask';
 import { pickRecording } from '@/services/sensors/pickRecording';
 import { brakeRun, demoSimulation, dragRun, repeat, simulate, wait } from '@/simulator';
 
+import { recordingText } from '../tools/storage/nodeServices';
 import { fakePhone, GEOID_HEIGHT_M } from './support/fakePhone';
 
 const PRO = {
@@ -30,12 +31,6 @@ async function switchOn(settings, motion = true) {
 }
 
 const lastDrive = () => library.drive(recorder.getStatus().lastFinished.id, true);
-
-async function exported(id) {
-  const text = library.recordingText(id, true);
-  await jest.advanceTimersByTimeAsync(100);
-  return text;
-}
 
 describe.each(['ios', 'android'])('on %s', (system) => {
   beforeEach(async () => {
@@ -90,7 +85,7 @@ describe.each(['ios', 'android'])('on %s', (system) => {
 
     const drive = await lastDrive();
     const sent = readings.filter(({ kind }) => kind === 'fix');
-    const stored = parseRecording(await exported(drive.id))
+    const stored = parseRecording(await recordingText(library, drive.id))
       .readings.filter(({ kind }) => kind === 'fix')
       .sort((a, b) => a.timeS - b.timeS);
     expect(stored).toHaveLength(sent.length);
@@ -128,7 +123,7 @@ describe.each(['ios', 'android'])('on %s', (system) => {
     recorder.configure({ mode: 'free', rollout: false, entrySpeedMps: 10 });
     for (const { id } of items) {
       const { measurements, slopePct, invalidReason } = await library.drive(id, true);
-      fakePhone.choose(await exported(id));
+      fakePhone.choose(await recordingText(library, id));
 
       expect(await pickRecording(recorder.openRecording)).toBe(1);
       expect(new File(fakePhone.pickedUri).exists).toBe(false);

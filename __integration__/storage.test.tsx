@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { files } from 'expo-file-system';
 
 import { SCHEMA_VERSION } from '@/services/database/schema';
 import { demoDrive } from '@/simulator';
@@ -29,6 +30,15 @@ test('History says so when the drives are from a newer version', async () => {
   await openTab('History');
 
   expect(screen.getByText(/saved by a newer version/)).toBeOnTheScreen();
+});
+
+test('files that a closed app left in the cache are gone after the next launch', async () => {
+  await launchApp();
+  fakePhone.choose('time_s');
+  files.set('file:///cache/exports/drag.csv', Buffer.from('time_s'));
+  await restartApp();
+
+  expect([...files.keys()]).toEqual([]);
 });
 
 test('approximate location records nothing, until precise location is allowed', async () => {

@@ -48,6 +48,7 @@ class File {
     let offset = 0;
     return {
       readBytes: (length) => files.get(this.uri).subarray(offset, (offset += length)),
+      writeBytes: (bytes) => this.write(Buffer.concat([files.get(this.uri), bytes])),
       close() {},
     };
   }

@@ -4,6 +4,7 @@ import { useCompanions } from '@/hooks/useCompanions';
 import { useDriveList } from '@/hooks/useDrives';
 import { useForgetDeletedVehicle } from '@/hooks/useForgetDeletedVehicle';
 import { useObdLink } from '@/hooks/useObdLink';
+import { removePickedCopies } from '@/services/sensors/pickedFile';
 import { removeTemporaryExports } from '@/services/sharing/temporaryExports';
 
 import type { Runtime } from './runtime';
@@ -18,7 +19,7 @@ export function BackgroundWork({ runtime }: { runtime: Runtime }): null {
   useDriveList();
   useEffect(() => {
     // Files that can't be removed now are tried again at the next launch.
-    removeTemporaryExports().catch(() => {});
+    void Promise.allSettled([removeTemporaryExports(), removePickedCopies()]);
     return watchEntitlement(runtime.store, runtime.billing, runtime.data.recorder);
   }, [runtime]);
   return null;

@@ -1,20 +1,22 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 import { useDispatch } from 'react-redux';
 
+import { queryKeys } from '@/lib/queryKeys';
+import { removePickedCopies } from '@/services/sensors/pickedFile';
 import { removeTemporaryExports } from '@/services/sharing/temporaryExports';
 import { settingsErased } from '@/state/settings';
 
-import { useDeleteAllDrivesData } from './useDrives';
+import { useLibraryMutation, type Mutation } from './useLibrary';
 
 /** Leaves Pro and the month's count alone, so it neither takes a purchase nor gives runs back. */
-export function useDeleteAllData(): UseMutationResult<void, Error, void> {
+export function useDeleteAllData(): Mutation<void> {
   const dispatch = useDispatch();
-  const emptyDatabase = useDeleteAllDrivesData();
-  return useMutation({
-    mutationFn: async () => {
-      await emptyDatabase.mutateAsync();
-      await removeTemporaryExports();
-      dispatch(settingsErased());
-    },
+  const queryClient = useQueryClient();
+  return useLibraryMutation(async (library) => {
+    await library.deleteAll();
+    await Promise.all([removePickedCopies(), removeTemporaryExports()]);
+    queryClient.removeQueries({ queryKey: queryKeys.traces });
+    queryClient.removeQueries({ queryKey: queryKeys.records, type: 'inactive' });
+    dispatch(settingsErased());
   });
 }

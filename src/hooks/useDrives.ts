@@ -1,9 +1,7 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
+import { useQuery } from '@tanstack/react-query';
 
 import type { DriveDetail, DriveListItem, DriveTrace } from '@/lib/model';
 import { queryKeys } from '@/lib/queryKeys';
-import { removePickedCopies } from '@/services/sensors/pickedFile';
 
 import { useDataServices } from './DataProvider';
 import { useIsPro } from './useIsPro';
@@ -42,24 +40,6 @@ export function useDriveTrace(id: string): Query<DriveTrace> {
   });
 }
 
-/** Gives a drive's recording as CSV. Rejects while its 0-60 is withheld. */
-export function useRecordingText(): (id: string) => Promise<string> {
-  const isPro = useIsPro();
-  const { library } = useDataServices();
-  return useCallback((id) => library.recordingText(id, isPro), [library, isPro]);
-}
-
 export function useDeleteDrive(): Mutation<string> {
   return useLibraryMutation((library, id: string) => library.deleteDrive(id));
-}
-
-/** Drives, vehicles, tracks and fault codes, the drive in progress included. */
-export function useDeleteAllDrivesData(): Mutation<void> {
-  const queryClient = useQueryClient();
-  return useLibraryMutation(async (library) => {
-    await library.deleteAll();
-    removePickedCopies();
-    queryClient.removeQueries({ queryKey: queryKeys.traces });
-    queryClient.removeQueries({ queryKey: queryKeys.records, type: 'inactive' });
-  });
 }

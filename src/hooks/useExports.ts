@@ -11,7 +11,8 @@ import {
 import { gifVideoExporter } from '@/services/video/gifVideoExporter';
 import type { Clip, VideoExporter } from '@/services/video/VideoExporter';
 
-import { useRecordingText } from './useDrives';
+import { useDataServices } from './DataProvider';
+import { useIsPro } from './useIsPro';
 
 type Sharing<Input> = UseMutationResult<void, Error, Input>;
 
@@ -20,11 +21,13 @@ export const useShareImage = (): Sharing<{ title: string; view: View }> =>
     mutationFn: async ({ title, view }) => shareExport(await captureExport(title, view)),
   });
 
+/** Fails while the drive's 0-60 is withheld. */
 export function useShareRecording(): Sharing<{ title: string; driveId: string }> {
-  const recordingText = useRecordingText();
+  const { library } = useDataServices();
+  const isPro = useIsPro();
   return useMutation({
     mutationFn: async ({ title, driveId }) =>
-      shareExport(await writeExport(title, 'csv', await recordingText(driveId))),
+      shareExport(await writeExport(title, 'csv', await library.recordingParts(driveId, isPro))),
   });
 }
 

@@ -3,8 +3,12 @@ import { randomUUID } from 'node:crypto';
 import type { Reading } from '@/engine/readings';
 import type { SqlConnection } from '@/services/database/connection';
 import { DataServices, type Edges } from '@/services/recorder/DataServices';
+import type { Library } from '@/services/recorder/Library';
 import type { RecorderSettings } from '@/services/recorder/types';
 import { untilAborted, type ReadingSink } from '@/services/sensors/types';
+
+export const recordingText = async (library: Library, id: string): Promise<string> =>
+  [...(await library.recordingParts(id, true))].join('');
 
 /** The app's pipeline in plain Node, with a phone that senses whatever it is handed. */
 export class NodeServices extends DataServices {

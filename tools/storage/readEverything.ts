@@ -3,6 +3,8 @@ import { createHash } from 'node:crypto';
 import { parseRecording } from '@/engine/recording';
 import type { Library } from '@/services/recorder/Library';
 
+import { recordingText } from './nodeServices';
+
 const digest = (value: unknown): string =>
   createHash('sha256').update(JSON.stringify(value)).digest('hex');
 
@@ -12,7 +14,7 @@ export async function readEverything(library: Library): Promise<object> {
   for (const item of await library.driveList(true)) {
     const { course, ...drive } = (await library.drive(item.id, true)) ?? {};
     const { samples } = await library.trace(item.id, true);
-    const { readings, settings } = parseRecording(await library.recordingText(item.id, true));
+    const { readings, settings } = parseRecording(await recordingText(library, item.id));
     drives.push({
       item,
       drive,

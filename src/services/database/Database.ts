@@ -44,13 +44,19 @@ export class Database {
     });
   }
 
+  /** Folds the log into the file and empties it, so that what was deleted is in neither. */
+  emptyLog(): Promise<void> {
+    return this.read((sql) => sql.exec('PRAGMA wal_checkpoint(TRUNCATE)'));
+  }
+
   /** Empties the tables, then rebuilds the file and its log so that no trace stays in either. */
   async erase(): Promise<void> {
     // Zeroing each page through the log would need as much free space as the database takes.
     await this.read((sql) => sql.exec('PRAGMA secure_delete = OFF'));
     try {
       await this.write((sql) => sql.exec(DELETE_EVERYTHING));
-      await this.read((sql) => sql.exec('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)'));
+      await this.read((sql) => sql.exec('VACUUM'));
+      await this.emptyLog();
     } finally {
       await this.read((sql) => sql.exec('PRAGMA secure_delete = ON'));
     }

@@ -1,4 +1,3 @@
-import { formatReadings, formatRecordingHeader } from '@/engine/recording';
 import { UserFacingError } from '@/lib/errors';
 import type {
   DriveDetail,
@@ -15,7 +14,6 @@ import type { SqlConnection } from '@/services/database/connection';
 import { listDrives, readDrive, readHeader, readPacked } from '@/services/database/driveReads';
 import { deleteDrive, type DriveHeader } from '@/services/database/driveWrites';
 import { listFaultCodes, replaceFaultCodes } from '@/services/database/faultCodes';
-import { unpackReadings } from '@/services/database/packedReadings';
 import { unpackSamples } from '@/services/database/packedSamples';
 import { deleteTrack, listTracks, renameTrack } from '@/services/database/tracks';
 import {
@@ -25,13 +23,12 @@ import {
   updateVehicle,
 } from '@/services/database/vehicles';
 
-import { detailOf, optionsOf } from './ending';
+import { csvParts } from './csvParts';
+import { detailOf } from './ending';
 import type { Pipeline } from './Session';
 import { checkMayExport, shownBests, shownDrive, shownListItem, shownTrace } from './withholding';
 
 const NO_BESTS: VehicleBests = { measurements: [], splits: [], laps: [] };
-/** Seconds of readings that are turned into CSV between two turns of the screen. */
-const BLOCKS_PER_SLICE = 30;
 
 /** Everything that screens read from storage or change in it. */
 export class Library {
@@ -60,23 +57,18 @@ export class Library {
     return shownTrace(unpackSamples(blocks.join('')), header.withheld, isPro);
   }
 
-  /** The drive's readings and settings in the recording format. */
-  async recordingText(id: string, isPro: boolean): Promise<string> {
+  /** The drive in the recording format. An hour is over 10 MB, so it is made a part at a time. */
+  async recordingParts(id: string, isPro: boolean): Promise<Generator<string>> {
     const { header, blocks } = await this.series('readings', id);
     checkMayExport(header.withheld, isPro);
-    const greenLightS = header.greenLightS ?? undefined;
-    const parts = [formatRecordingHeader({ ...optionsOf(header), greenLightS })];
-    for (let start = 0; start < blocks.length; start += BLOCKS_PER_SLICE) {
-      if (start > 0) await new Promise((resolve) => setTimeout(resolve, 0));
-      const packed = blocks.slice(start, start + BLOCKS_PER_SLICE).join('');
-      parts.push(formatReadings(unpackReadings(packed)));
-    }
-    return parts.join('');
+    return csvParts(header, blocks);
   }
 
   async deleteDrive(id: string): Promise<void> {
     this.pipeline.writer.forget(id);
     await this.write((sql) => deleteDrive(sql, id));
+    // If this fails, SQLite folds the log in by itself later.
+    await this.pipeline.database.emptyLog().catch(() => {});
   }
 
   async bests(

@@ -1,5 +1,6 @@
 import { readRecording, RecordingError, type RecordingBatch } from '@/engine/recording';
 import { UserFacingError } from '@/lib/errors';
+import { letScreenUpdate } from '@/services/timers/letScreenUpdate';
 
 import type { ChosenFile, ReadingSource } from './types';
 
@@ -30,7 +31,7 @@ function createTurnTaker(): { isDue(): boolean; pause(): Promise<void> } {
   return {
     isDue: () => performance.now() - sliceStartMs > WORK_SLICE_MS,
     async pause() {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await letScreenUpdate();
       sliceStartMs = performance.now();
     },
   };

@@ -17,7 +17,7 @@ function* readChunks(file: File): Generator<Uint8Array> {
 }
 
 /** For the copies of an opening that the app's closing cut short. */
-export function removePickedCopies(): void {
+export async function removePickedCopies(): Promise<void> {
   const folder = new Directory(Paths.cache, 'DocumentPicker');
   if (folder.exists) folder.delete();
 }

@@ -11,7 +11,7 @@ async function* readChunks(file: Blob): AsyncGenerator<Uint8Array> {
 }
 
 /** A browser reads the user's own file, and makes no copy. */
-export function removePickedCopies(): void {}
+export async function removePickedCopies(): Promise<void> {}
 
 export function withPickedFile<Result>(
   asset: DocumentPickerAsset,

@@ -1,13 +1,10 @@
 import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+import { letScreenUpdate } from '@/services/timers/letScreenUpdate';
+
 import { exportFileName } from './fileName';
-import {
-  EXPORT_FORMATS,
-  type ExportContent,
-  type ExportFormat,
-  type TemporaryExport,
-} from './types';
+import { EXPORT_FORMATS, type ExportFormat, type ExportParts, type TemporaryExport } from './types';
 
 let latestObjectUrl: string | null = null;
 
@@ -19,10 +16,15 @@ export async function removeTemporaryExports(): Promise<void> {
 export async function writeExport(
   title: string,
   format: ExportFormat,
-  content: ExportContent,
+  parts: ExportParts,
 ): Promise<TemporaryExport> {
   await removeTemporaryExports();
-  const blob = new Blob([content], { type: EXPORT_FORMATS[format].mimeType });
+  const content: BlobPart[] = [];
+  for (const part of parts) {
+    content.push(part);
+    await letScreenUpdate();
+  }
+  const blob = new Blob(content, { type: EXPORT_FORMATS[format].mimeType });
   latestObjectUrl = URL.createObjectURL(blob);
   return { uri: latestObjectUrl, fileName: exportFileName(title, format), format };
 }

@@ -6,7 +6,8 @@ export const EXPORT_FORMATS = {
 } as const;
 export type ExportFormat = keyof typeof EXPORT_FORMATS;
 
-export type ExportContent = string | Uint8Array<ArrayBuffer>;
+/** A file's content in order. A generator's parts need never be in memory together. */
+export type ExportParts = (string | Uint8Array<ArrayBuffer>)[] | Generator<string>;
 
 /** A file that waits for the share sheet. It lasts until the next export or launch. */
 export interface TemporaryExport {

@@ -1,11 +1,10 @@
 import { GIFEncoder } from 'gifenc';
 
 import { writeExport } from '@/services/sharing/temporaryExports';
+import { letScreenUpdate } from '@/services/timers/letScreenUpdate';
 
 import { PaletteCanvas } from './PaletteCanvas';
 import type { VideoExporter } from './VideoExporter';
-
-const letScreenUpdate = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
 
 /** An animated GIF plays everywhere and needs no native video library. */
 export const gifVideoExporter: VideoExporter = {
@@ -30,6 +29,6 @@ export const gifVideoExporter: VideoExporter = {
       if (signal.aborted) return null;
     }
     encoder.finish();
-    return writeExport(clip.title, 'gif', encoder.bytes());
+    return writeExport(clip.title, 'gif', [encoder.bytes()]);
   },
 };

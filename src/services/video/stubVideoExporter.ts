@@ -6,7 +6,9 @@ import type { VideoExporter } from './VideoExporter';
 export const stubVideoExporter: VideoExporter = {
   async exportClip({ title, width, height, frames }, { onProgress, signal }) {
     if (signal.aborted) return null;
-    const file = await writeExport(title, 'txt', `${frames.length} frames of ${width}x${height}\n`);
+    const file = await writeExport(title, 'txt', [
+      `${frames.length} frames of ${width}x${height}\n`,
+    ]);
     onProgress(1);
     return file;
   },

@@ -69,7 +69,10 @@ test('a file that will not open is left as it is, and tried again', async () => 
   expect(await database.read(listVehicles)).toEqual([]);
 });
 
-test('deleting all data leaves nothing of a drive or a vehicle in any file', async () => {
+test.each([
+  ['all data', (library) => library.deleteAll(), []],
+  ['a drive', (library, id) => library.deleteDrive(id), [CAR.name]],
+])('deleting %s leaves nothing of it in any file', async (_what, remove, kept) => {
   const sql = openNodeConnection(path);
   const services = new NodeServices(sql);
   const vehicle = await services.library.addVehicle(CAR);
@@ -85,7 +88,7 @@ test('deleting all data leaves nothing of a drive or a vehicle in any file', asy
   };
   expect(tracesOnDisk()).toHaveLength(3);
 
-  await services.library.deleteAll();
+  await remove(services.library, id);
 
-  expect(tracesOnDisk()).toEqual([]);
+  expect(tracesOnDisk()).toEqual(kept);
 });

@@ -3,7 +3,7 @@ import { replay } from '@/engine/replay';
 import { brakeRun, demoDrive, dragRun, repeat, simulate } from '@/simulator';
 
 import { openNodeConnection } from '../../../../tools/storage/nodeConnection';
-import { NodeServices } from '../../../../tools/storage/nodeServices';
+import { NodeServices, recordingText } from '../../../../tools/storage/nodeServices';
 
 function fileOf(text) {
   const bytes = Buffer.from(text);
@@ -130,8 +130,8 @@ describe('when storage is full', () => {
     await jest.advanceTimersByTimeAsync(5000);
     expect(await library.driveList(true)).toHaveLength(2);
     expect(recorder.getStatus().saveError).toBeNull();
-    expect(await library.recordingText(lastFinished.id, true)).toBe(
-      await library.recordingText(expectedId, true),
+    expect(await recordingText(library, lastFinished.id)).toBe(
+      await recordingText(library, expectedId),
     );
   });
 
@@ -161,6 +161,36 @@ test('a database that will not open at launch is reported, and recovered from la
   expect(recorder.getStatus().saveError).toBeNull();
   const [{ id }] = await library.driveList(true);
   expect(await library.drive(id, true)).toMatchObject({ mode: 'free', recovered: true });
+});
+
+test('a run that can’t be timed again keeps its route, and holds no other drive back', async () => {
+  for (const mode of ['drag', 'free']) {
+    start();
+    await services.sense(
+      [...demoDrive(mode)].filter(({ timeS }) => timeS < 12),
+      { mode },
+    );
+  }
+  await sql.run(`UPDATE readings SET packed = 'x' WHERE id = 1`);
+  start();
+  await services.launch();
+
+  expect(recorder.getStatus().saveError).toBeNull();
+  const [free, drag] = await library.driveList(true);
+  expect([free.mode, drag.mode]).toEqual(['free', 'drag']);
+  expect((await library.trace(drag.id, true)).route.length).toBeGreaterThan(100);
+});
+
+test('a recovered drive from a phone with no gyroscope claims no motion', async () => {
+  const readings = [...demoDrive('free')].map((reading) =>
+    reading.kind === 'motion' ? { ...reading, gx: null, gy: null, gz: null } : reading,
+  );
+  await services.sense(readings.slice(0, 1000), { mode: 'free' });
+  start();
+  await services.launch();
+
+  const [{ id }] = await library.driveList(true);
+  expect(await library.drive(id, true)).toMatchObject({ recovered: true, motionUse: 'none' });
 });
 
 describe('a demo', () => {

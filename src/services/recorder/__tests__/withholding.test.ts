@@ -2,7 +2,7 @@ import { MPS_PER_MPH } from '@/engine/units';
 import { demoDrive, dragRun, repeat, simulate } from '@/simulator';
 
 import { openNodeConnection } from '../../../../tools/storage/nodeConnection';
-import { NodeServices } from '../../../../tools/storage/nodeServices';
+import { NodeServices, recordingText } from '../../../../tools/storage/nodeServices';
 
 function setUp({ runsLeft, mayTimeLaps = () => false }) {
   const counted = new Set();
@@ -48,7 +48,7 @@ describe.each([
     const sixty = whole.measurements.find(({ kind }) => kind === '0_60');
     expect(whole.withheld).toBe(false);
     expect((await library.trace(id, true)).samples.length).toBeGreaterThan(50);
-    expect(await library.recordingText(id, true)).toContain('time_s');
+    expect(await recordingText(library, id)).toContain('time_s');
     expect(timesIn(await library.bests(vehicleId, null, true))).toContain(sixty.timeMs);
 
     const shown = {
@@ -64,7 +64,7 @@ describe.each([
     expect(shown.drive.withheld).toBe(true);
     expect(shown.drive.measurements.find(({ kind }) => kind === '0_30').timeMs).toBeGreaterThan(0);
     expect(shown.trace.route.length).toBeGreaterThan(5);
-    await expect(library.recordingText(id, false)).rejects.toThrow('needs Pro');
+    await expect(library.recordingParts(id, false)).rejects.toThrow('needs Pro');
     expect(counted.size).toBe(0);
   });
 });

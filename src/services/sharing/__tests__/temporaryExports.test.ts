@@ -29,19 +29,33 @@ test('no name makes a path, a hidden file or a name too long for a file system',
 });
 
 test('an export is shared with its type, and replaces the one before', async () => {
-  await writeExport('first', 'gif', new Uint8Array([1]));
-  await shareExport(await writeExport('second', 'csv', 'a,b'));
+  await writeExport('first', 'gif', [new Uint8Array([1])]);
+  await shareExport(await writeExport('second', 'csv', ['a,', 'é']));
 
   expect([...files.keys()]).toEqual(['file:///cache/exports/second.csv']);
+  expect(String([...files.values()][0])).toBe('a,é');
   expect(shareAsync).toHaveBeenCalledWith(
     'file:///cache/exports/second.csv',
     expect.objectContaining({ mimeType: 'text/csv' }),
   );
 });
 
+test('each part is written before the next is made, and a failure leaves no half file', async () => {
+  const written = [];
+  function* parts() {
+    yield 'a,b';
+    written.push(...[...files.values()].map(String));
+    throw new Error('No space left on device');
+  }
+
+  await expect(writeExport('drive', 'csv', parts())).rejects.toThrow('Free some space');
+  expect(written).toEqual(['a,b']);
+  expect(files.size).toBe(0);
+});
+
 test('clean-up removes the exports and nothing else, and can run with none', async () => {
   files.set('file:///cache/other', Buffer.from(''));
-  await writeExport('drive', 'csv', 'a,b');
+  await writeExport('drive', 'csv', ['a,b']);
   await removeTemporaryExports();
   await removeTemporaryExports();
 
