@@ -27,15 +27,16 @@ const HEADER_COLUMNS = columns('drives', [
   'withheld',
 ]);
 const TOTALS = ['durationMs', 'distanceM', 'topSpeedMps'];
-const PROGRESS_COLUMNS = columns('drives', [...TOTALS, 'motionUse', 'peaks']);
+const PROGRESS_COLUMNS = `${columns('drives', [...TOTALS, 'motionUse'])},
+  (SELECT peaks FROM peaks WHERE drive_id = drives.id) AS peaks`;
 const NAME_COLUMNS = 'vehicles.name AS vehicleName, tracks.name AS trackName';
 const NAME_JOINS = `LEFT JOIN vehicles ON vehicles.id = drives.vehicle_id
   LEFT JOIN tracks ON tracks.id = drives.track_id`;
 
 /** The first of these that a drive has stands for it in the list. */
 const HEADLINE_KINDS: MeasurementKind[] = ['brake', '0_60', 'quarter', 'eighth', '0_30', '60ft'];
-const HEADLINE_ROWID = `COALESCE(${HEADLINE_KINDS.map(
-  (kind) => `(SELECT rowid FROM measurements WHERE drive_id = drives.id AND kind = '${kind}')`,
+const HEADLINE_KIND = `COALESCE(${HEADLINE_KINDS.map(
+  (kind) => `(SELECT kind FROM measurements WHERE drive_id = drives.id AND kind = '${kind}')`,
 ).join(', ')})`;
 
 const parse = <Value>(json: string | null): Value | null =>
@@ -59,7 +60,8 @@ export async function listDrives(sql: SqlConnection): Promise<DriveListItem[]> {
        (SELECT COUNT(*) FROM laps WHERE drive_id = drives.id) AS lapCount,
        (SELECT MIN(time_ms) FROM laps WHERE drive_id = drives.id AND valid = 1) AS bestLapMs
      FROM drives ${NAME_JOINS}
-       LEFT JOIN measurements AS headline ON headline.rowid = ${HEADLINE_ROWID}
+       LEFT JOIN measurements AS headline
+         ON headline.drive_id = drives.id AND headline.kind = ${HEADLINE_KIND}
      WHERE status = 'complete' ORDER BY started_at DESC, drives.rowid DESC`,
     [KMH_HEADLINE],
   );
@@ -71,16 +73,21 @@ export async function listDrives(sql: SqlConnection): Promise<DriveListItem[]> {
 }
 
 async function readMeasurements(sql: SqlConnection, driveId: string): Promise<DriveMeasurement[]> {
-  const rows = await sql.all<WithFlags<Omit<Measurement, 'splits'>> & { splits: string }>(
+  const rows = await sql.all<WithFlags<Omit<Measurement, 'splits'>>>(
     `SELECT ${columns('measurements', ['kind', 'valid', 'timeMs', 'timeBandMs', 'distanceM'])},
-       ${columns('measurements', ['distanceBandM', 'trapSpeedMps', 'entrySpeedMps', 'splits'])}
-     FROM measurements WHERE drive_id = ? ORDER BY rowid`,
+       ${columns('measurements', ['distanceBandM', 'trapSpeedMps', 'entrySpeedMps'])}
+     FROM measurements WHERE drive_id = ? ORDER BY position`,
     [driveId],
   );
+  const [{ byKind }] = await sql.all<{ byKind: string }>(
+    'SELECT by_kind AS byKind FROM splits WHERE drive_id = ?',
+    [driveId],
+  );
+  const splits = JSON.parse(byKind) as Record<MeasurementKind, Split[]>;
   return rows.map((row) => ({
     ...row,
     valid: row.valid === 1,
-    splits: JSON.parse(row.splits) as Split[],
+    splits: splits[row.kind],
     withheld: false,
   }));
 }

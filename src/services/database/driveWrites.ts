@@ -58,15 +58,15 @@ async function append(
 const clear = (sql: SqlConnection, table: string, driveId: string): Promise<void> =>
   sql.run(`DELETE FROM ${table} WHERE drive_id = ?`, [driveId]);
 
-function saveProgress(sql: SqlConnection, id: string, progress: DriveProgress): Promise<void> {
+async function saveProgress(
+  sql: SqlConnection,
+  id: string,
+  progress: DriveProgress,
+): Promise<void> {
   const { durationMs, distanceM, topSpeedMps, motionUse, peaks } = progress;
-  return update(sql, 'drives', id, {
-    durationMs,
-    distanceM,
-    topSpeedMps,
-    motionUse,
-    peaks: peaks && JSON.stringify(peaks),
-  });
+  await update(sql, 'drives', id, { durationMs, distanceM, topSpeedMps, motionUse });
+  await clear(sql, 'peaks', id);
+  if (peaks) await insert(sql, 'peaks', [{ driveId: id, peaks: JSON.stringify(peaks) }]);
 }
 
 async function saveLaps(
@@ -101,9 +101,10 @@ async function saveMeasurements(
   await insert(
     sql,
     'measurements',
-    measurements.map((measurement) => ({
+    measurements.map((measurement, position) => ({
       driveId,
       kind: measurement.kind,
+      position,
       valid: measurement.valid,
       timeMs: measurement.timeMs,
       timeBandMs: measurement.timeBandMs,
@@ -111,9 +112,10 @@ async function saveMeasurements(
       distanceBandM: measurement.distanceBandM,
       trapSpeedMps: measurement.trapSpeedMps,
       entrySpeedMps: measurement.entrySpeedMps,
-      splits: JSON.stringify(measurement.splits),
     })),
   );
+  const byKind = Object.fromEntries(measurements.map(({ kind, splits }) => [kind, splits]));
+  await insert(sql, 'splits', [{ driveId, byKind: JSON.stringify(byKind) }]);
   // These are copied into rows of their own, since ranking them inside JSON is slow.
   const splits = measurements.flatMap(({ splits, valid }) =>
     splits.map(({ label, ms }) => ({ driveId, label, valid, timeMs: ms })),

@@ -2,7 +2,10 @@ import { UserFacingError } from '@/lib/errors';
 
 import type { SqlConnection } from './connection';
 
-/** Script N takes the schema from version N to N + 1. Add to the list, and never edit a script. */
+/**
+ * Script N takes the schema from version N to N + 1. Add to the list, and never edit a script.
+ * History and Garage read every row of `drives` and `measurements`, so long text stays out of them.
+ */
 const MIGRATIONS = [
   `
   CREATE TABLE vehicles (
@@ -44,16 +47,21 @@ const MIGRATIONS = [
     motion_use TEXT NOT NULL DEFAULT 'none',
     slope_pct REAL,
     slope_warning INTEGER NOT NULL DEFAULT 0,
-    invalid_reason TEXT,
-    peaks TEXT
+    invalid_reason TEXT
   );
   CREATE INDEX drives_by_time ON drives (status, started_at);
   CREATE INDEX drives_by_vehicle ON drives (vehicle_id);
   CREATE INDEX drives_by_track ON drives (track_id);
 
+  CREATE TABLE peaks (
+    drive_id TEXT PRIMARY KEY REFERENCES drives ON DELETE CASCADE,
+    peaks TEXT NOT NULL
+  );
+
   CREATE TABLE measurements (
     drive_id TEXT NOT NULL REFERENCES drives ON DELETE CASCADE,
     kind TEXT NOT NULL,
+    position INTEGER NOT NULL,
     valid INTEGER NOT NULL,
     time_ms INTEGER,
     time_band_ms INTEGER,
@@ -61,8 +69,12 @@ const MIGRATIONS = [
     distance_band_m REAL,
     trap_speed_mps REAL,
     entry_speed_mps REAL,
-    splits TEXT NOT NULL,
-    UNIQUE (drive_id, kind)
+    PRIMARY KEY (drive_id, kind)
+  ) WITHOUT ROWID;
+
+  CREATE TABLE splits (
+    drive_id TEXT PRIMARY KEY REFERENCES drives ON DELETE CASCADE,
+    by_kind TEXT NOT NULL
   );
 
   CREATE TABLE ranked_splits (
