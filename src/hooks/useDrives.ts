@@ -5,13 +5,7 @@ import { queryKeys } from '@/lib/queryKeys';
 
 import { useDataServices } from './DataProvider';
 import { useIsPro } from './useIsPro';
-import {
-  LOCAL_QUERY,
-  useLibraryMutation,
-  useLibraryQuery,
-  type Mutation,
-  type Query,
-} from './useLibrary';
+import { useLibraryMutation, useLibraryQuery, type Mutation, type Query } from './useLibrary';
 
 /** An hour's samples take tens of megabytes, so they go soon after their screen does. */
 const TRACE_CACHE_MS = 10_000;
@@ -32,7 +26,6 @@ export function useDriveTrace(id: string): Query<DriveTrace> {
   const isPro = useIsPro();
   const { library } = useDataServices();
   return useQuery({
-    ...LOCAL_QUERY,
     queryKey: queryKeys.trace(id, isPro),
     queryFn: () => library.trace(id, isPro),
     gcTime: TRACE_CACHE_MS,

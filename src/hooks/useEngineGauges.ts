@@ -3,7 +3,7 @@ import { describeEngineValues, type EngineReadout } from '@/helpers/engineReadou
 import { useObdState } from './useObdState';
 import { useSetting } from './useSettings';
 
-export interface EngineGauges {
+interface EngineGauges {
   /** The adapter is lost, and these are the last values read. */
   stale: boolean;
   demo: boolean;

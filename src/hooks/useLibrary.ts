@@ -15,15 +15,12 @@ import { useDataServices } from './DataProvider';
 export type Query<Data> = UseQueryResult<Data>;
 export type Mutation<Input, Output = void> = UseMutationResult<Output, Error, Input>;
 
-/** Storage is local and changes only through the app, so a result is good until invalidated. */
-export const LOCAL_QUERY = { networkMode: 'always', staleTime: Infinity, retry: false } as const;
-
 export function useLibraryQuery<Data>(
   queryKey: QueryKey,
   read: (library: Library) => Promise<Data>,
 ): Query<Data> {
   const { library } = useDataServices();
-  return useQuery({ ...LOCAL_QUERY, queryKey, queryFn: () => read(library) });
+  return useQuery({ queryKey, queryFn: () => read(library) });
 }
 
 /** Every list and result is read again afterwards. */
@@ -33,7 +30,6 @@ export function useLibraryMutation<Input = void, Output = void>(
   const { library } = useDataServices();
   const queryClient = useQueryClient();
   return useMutation({
-    networkMode: 'always',
     mutationFn: (input: Input) => change(library, input),
     // Not awaited: the refresh can unmount the caller, whose own callbacks would then never run.
     onSettled: () => void queryClient.invalidateQueries({ queryKey: queryKeys.records }),

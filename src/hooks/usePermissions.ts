@@ -11,8 +11,6 @@ import {
   type Permissions,
 } from '@/services/sensors/permissions';
 
-import { LOCAL_QUERY } from './useLibrary';
-
 interface PermissionControls {
   /** `unknown` until the system has answered. */
   location: Permissions['location'] | 'unknown';
@@ -26,7 +24,6 @@ interface PermissionControls {
 export function usePermissions(): PermissionControls {
   const queryClient = useQueryClient();
   const { data, isError } = useQuery({
-    ...LOCAL_QUERY,
     queryKey: queryKeys.permissions,
     queryFn: readPermissions,
   });

@@ -26,7 +26,6 @@ export function useFrameValue<Value>(select: (frame: LiveFrame | null) => Value)
 export function useOpenRecording(): Mutation<void, number | null> {
   const recorder = useRecorder();
   return useMutation({
-    networkMode: 'always',
     mutationFn: () => pickRecording(recorder.openRecording),
   });
 }

@@ -24,8 +24,8 @@ export function useAddVehicle(): Mutation<VehicleInput, Vehicle> {
   return useLibraryMutation((library, input: VehicleInput) => library.addVehicle(input));
 }
 
-export function useUpdateVehicle(): Mutation<VehicleInput & { id: string }> {
-  return useLibraryMutation((library, input) => library.updateVehicle(input.id, input));
+export function useEditVehicle(): Mutation<VehicleInput & { id: string }> {
+  return useLibraryMutation((library, input) => library.editVehicle(input.id, input));
 }
 
 export function useDeleteVehicle(): Mutation<string> {

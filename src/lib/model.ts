@@ -11,8 +11,8 @@ import type {
 
 // Every field that ends in `At` is epoch milliseconds.
 
-export const VEHICLE_TYPES = ['car', 'motorcycle', 'kart'] as const;
-export type VehicleType = (typeof VEHICLE_TYPES)[number];
+export const GARAGE_TYPES = ['car', 'motorcycle', 'kart'] as const;
+export type VehicleType = (typeof GARAGE_TYPES)[number];
 
 export interface VehicleInput {
   name: string;

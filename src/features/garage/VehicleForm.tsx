@@ -3,12 +3,12 @@ import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { Button, Card, FailureNotice, FormTextField, Segmented } from '@/components/ui';
-import { useAddVehicle, useUpdateVehicle } from '@/hooks/useVehicles';
-import { VEHICLE_TYPES, type Vehicle } from '@/lib/model';
+import { useAddVehicle, useEditVehicle } from '@/hooks/useVehicles';
+import { GARAGE_TYPES, type Vehicle } from '@/lib/model';
 
 import { VEHICLE_TYPE_NAMES, vehicleSchema } from './vehicleSchema';
 
-const TYPE_CHOICES = VEHICLE_TYPES.map((value) => ({ value, label: VEHICLE_TYPE_NAMES[value] }));
+const TYPE_CHOICES = GARAGE_TYPES.map((value) => ({ value, label: VEHICLE_TYPE_NAMES[value] }));
 
 interface Props {
   /** Without one, the form adds a vehicle. */
@@ -20,7 +20,7 @@ interface Props {
 
 export function VehicleForm({ vehicle, submitLabel, onSaved, onDirtyChange }: Props): ReactElement {
   const add = useAddVehicle();
-  const update = useUpdateVehicle();
+  const update = useEditVehicle();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(vehicleSchema),
     defaultValues: {

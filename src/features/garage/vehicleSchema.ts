@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { VEHICLE_TYPES, type VehicleType } from '@/lib/model';
+import { GARAGE_TYPES, type VehicleType } from '@/lib/model';
 
 export const VEHICLE_TYPE_NAMES: Record<VehicleType, string> = {
   car: 'Car',
@@ -35,6 +35,6 @@ const weightSchema = z
 
 export const vehicleSchema = z.object({
   name: nameSchema,
-  type: z.enum(VEHICLE_TYPES),
+  type: z.enum(GARAGE_TYPES),
   weightKg: weightSchema,
 });

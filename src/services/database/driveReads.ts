@@ -42,7 +42,7 @@ const HEADLINE_KIND = `COALESCE(${HEADLINE_KINDS.map(
 const parse = <Value>(json: string | null): Value | null =>
   json === null ? null : (JSON.parse(json) as Value);
 
-type ListRow = WithFlags<Omit<DriveListItem, 'headline'>> & {
+type ListedDriveRow = WithFlags<Omit<DriveListItem, 'headline'>> & {
   kind: MeasurementKind | null;
   markMs: number | null;
   markM: number | null;
@@ -51,7 +51,7 @@ type ListRow = WithFlags<Omit<DriveListItem, 'headline'>> & {
 
 /** Newest first. */
 export async function listDrives(sql: SqlConnection): Promise<DriveListItem[]> {
-  const rows = await sql.all<ListRow>(
+  const rows = await sql.all<ListedDriveRow>(
     `SELECT ${columns('drives', ['id', 'mode', 'origin', 'vehicleId', 'startedAt', ...TOTALS])},
        ${columns('drives', ['invalidReason', 'withheld'])}, ${NAME_COLUMNS},
        ${columns('headline', ['kind', 'entrySpeedMps'])},

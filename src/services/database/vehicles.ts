@@ -32,7 +32,7 @@ export async function addVehicle(
   return vehicle;
 }
 
-export const updateVehicle = (
+export const editVehicle = (
   sql: SqlConnection,
   id: string,
   { name, type, weightKg }: VehicleInput,

@@ -9,7 +9,7 @@ export interface EngineValues {
   throttlePct: number | null;
 }
 
-export const NO_ENGINE_VALUES: EngineValues = {
+const NO_ENGINE_VALUES: EngineValues = {
   rpm: null,
   boostKpa: null,
   coolantC: null,

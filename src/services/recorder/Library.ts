@@ -16,12 +16,7 @@ import { deleteDrive, type DriveHeader } from '@/services/database/driveWrites';
 import { listFaultCodes, replaceFaultCodes } from '@/services/database/faultCodes';
 import { unpackSamples } from '@/services/database/packedSamples';
 import { deleteTrack, listTracks, renameTrack } from '@/services/database/tracks';
-import {
-  addVehicle,
-  deleteVehicle,
-  listVehicles,
-  updateVehicle,
-} from '@/services/database/vehicles';
+import { addVehicle, deleteVehicle, listVehicles, editVehicle } from '@/services/database/vehicles';
 
 import { csvParts } from './csvParts';
 import { detailOf } from './ending';
@@ -89,8 +84,8 @@ export class Library {
     return this.write((sql) => addVehicle(sql, this.pipeline.newId(), input));
   }
 
-  updateVehicle(id: string, input: VehicleInput): Promise<void> {
-    return this.write((sql) => updateVehicle(sql, id, input));
+  editVehicle(id: string, input: VehicleInput): Promise<void> {
+    return this.write((sql) => editVehicle(sql, id, input));
   }
 
   deleteVehicle(id: string): Promise<void> {

@@ -9,7 +9,7 @@ const PROMPT = '>';
 /** Far above any real reply, so that a stream with no prompt can't fill the memory. */
 const MAX_REPLY_CHARS = 16_384;
 
-export interface Request<Answer> {
+interface Request<Answer> {
   command: string;
   timeoutMs: number;
   /** Given a reply's lines, in capitals and without spaces. Null passes over a stray reply. */
