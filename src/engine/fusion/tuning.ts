@@ -153,6 +153,9 @@ export const STANDSTILL = {
   fastestMps: 2.5,
   /** Longer than GPS lags, so that any speed it still reports was lost within this time. */
   slowingS: 3.5,
+  lostShare: 0.6,
+  /** How many of its own errors the filter's speed may be from zero at a stop. */
+  speedSigmas: 3,
   pushMps2: 0.15,
   turnRateRadS: 0.04,
   /** GPS has caught up with a stop after this long, and then overrules the filter's speed. */

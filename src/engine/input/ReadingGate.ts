@@ -1,5 +1,6 @@
 import { median } from '../math/series';
 import type { Fix, Motion, Reading } from '../readings';
+import { StuckSpeedScreen } from './StuckSpeedScreen';
 import { CLOCK, PLAUSIBLE } from './tuning';
 
 export interface GyroMotion extends Motion {
@@ -39,6 +40,7 @@ export class ReadingGate {
   /** During a run, a leap forward is the clock's doing. At other times it is a pause. */
   expectsNoPause = false;
   private readonly offsetsS = { fix: 0, motion: 0 };
+  private readonly speeds = new StuckSpeedScreen();
   private lastMotionS = -Infinity;
   /** In time order. */
   private fixes: Fix[] = [];
@@ -63,8 +65,9 @@ export class ReadingGate {
       reading = this.shifted(clean);
     }
     this.hadStray[raw.kind] = false;
+    const isNewestFix = reading.timeS > this.lastFixS;
     this.remember(reading);
-    return reading;
+    return reading.kind === 'fix' && isNewestFix ? this.speeds.screen(reading) : reading;
   }
 
   /** A time on the source's clock, on the gate's. */

@@ -33,3 +33,10 @@ export const FRAME_CLOCK = {
 
 /** How much is kept from before a trigger: the standstill, or the run-up to a stop. */
 export const LEAD_IN_S = 30;
+
+export const STUCK_SPEED = {
+  /** The positions' speed is taken over at least this long. */
+  chordS: 0.9,
+  missMps: 3,
+  longestMissS: 2.6,
+};

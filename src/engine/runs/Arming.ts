@@ -2,12 +2,16 @@ import { START } from './tuning';
 
 /** Armed after a second at a standstill, and for the moment that it takes to move off. */
 export class Arming {
-  private stillSinceS: number | null = null;
+  private stillSinceS = Infinity;
+  private lastStillS = -Infinity;
   private armedS = -Infinity;
 
   update(timeS: number, still: boolean): boolean {
-    this.stillSinceS = still ? (this.stillSinceS ?? timeS) : null;
-    if (timeS - (this.stillSinceS ?? timeS) >= START.armAfterS) this.armedS = timeS;
+    if (timeS - this.lastStillS > START.stillLapseS) this.stillSinceS = timeS;
+    if (still) {
+      this.lastStillS = timeS;
+      if (timeS - this.stillSinceS >= START.armAfterS) this.armedS = timeS;
+    }
     return timeS - this.armedS < START.disarmAfterS;
   }
 }

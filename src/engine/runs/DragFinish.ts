@@ -1,6 +1,5 @@
 import { LAST_SPEED_MARK_MPS, QUARTER_MILE_M, ROLLOUT_M } from './marks';
-
-import { DRAG } from './tuning';
+import { DRAG, VALIDITY } from './tuning';
 
 /** Says when a drag run has nothing more to give. */
 export class DragFinish {
@@ -14,7 +13,9 @@ export class DragFinish {
 
   /** Takes the median and the highest of the speeds reported lately. */
   addReport(timeS: number, speedMps: number, highestMps: number): void {
-    this.distanceM += speedMps * (timeS - (this.lastS ?? timeS));
+    // The launch may follow a creep, which is no part of the quarter mile.
+    if (speedMps < VALIDITY.creepMps) this.distanceM = 0;
+    else this.distanceM += speedMps * (timeS - (this.lastS ?? timeS));
     this.lastS = timeS;
     this.peakMps = Math.max(this.peakMps, speedMps);
     if (speedMps > this.gain.speedMps + DRAG.stallGainMps) this.gain = { speedMps, timeS };

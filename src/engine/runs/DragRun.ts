@@ -50,7 +50,10 @@ export class DragRun implements DriveTracker {
     if (!this.run) return NO_PROGRESS;
     const { marks } = this.run;
     const startS = this.run.movedOff.timeS;
-    if (!estimate.still) this.lastMovingS = timeS;
+    // If motion readings stop just after a launch, GPS may not yet have noticed it.
+    const isGpsBehind =
+      this.run.movedOff.isSensed && !estimate.usesMotion && timeS - startS < START.latestReportS;
+    if (!estimate.still || isGpsBehind) this.lastMovingS = timeS;
     if (
       timeS - this.lastMovingS > START.armAfterS / 2 ||
       timeS - startS > DRAG.longestS ||

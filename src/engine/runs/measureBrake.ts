@@ -14,7 +14,7 @@ export function measureBrake(
 ): RunFindings | null {
   const window = cutWindow(log.clean(), {
     direction: -1,
-    reachesMps: 0.7 * entrySpeedMps,
+    reachesMps: BRAKE.reportedEntryShare * entrySpeedMps,
     standstill,
     longestS: BRAKE.runUpS,
   });

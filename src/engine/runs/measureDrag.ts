@@ -39,7 +39,10 @@ export function measureDrag(log: ReadingLog, setup: DragSetup): RunFindings | nu
   };
   const atSpeed = (speedMps: number): Moment | null => {
     const timeS = reached(fit.speedMps, speedMps);
-    return timeS === null ? null : { timeS, sigmaS: speedMarkSigmaS(fit, timeS, speedMps) };
+    // A speed that the vehicle only grazed may never have been reached.
+    if (timeS === null || reached(fit.speedMps, speedMps + fit.errorAt(timeS, 1, 0)) === null)
+      return null;
+    return { timeS, sigmaS: speedMarkSigmaS(fit, timeS, speedMps) };
   };
   const atDistance = (distanceM: number): Moment | null => {
     const timeS = reached(fit.distanceM, distanceM);

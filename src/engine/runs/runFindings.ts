@@ -21,7 +21,9 @@ export function runFindings(
   const [stillS, markS] = [fit.clockS(fit.onset.timeS), fit.clockS(lastMarkS)];
   const [fromS, toS] = [Math.min(stillS, markS), Math.max(stillS, markS)];
   const direction = stillS < markS ? 1 : -1;
-  const hasSpeeds = fixes.some(({ timeS, speedMps }) => timeS > fromS && speedMps !== null);
+  const hasSpeeds = fixes.some(
+    ({ timeS, speedMps }) => timeS > fromS && (speedMps ?? 0) > VALIDITY.creepMps,
+  );
   const faults: [boolean, InvalidReason][] = [
     [fit.sensorsDisagree, 'sensors_disagree'],
     [!hasSpeeds && !fit.usesMotion, 'no_gps_speed'],
@@ -48,6 +50,11 @@ export function runFindings(
 
 /** After a long creep, the run may as well have begun at a stop that went unnoticed. */
 function isStartUnclear({ onset, speedMps }: RunFit): boolean {
-  const creptS = (timeOfReaching(speedMps, VALIDITY.creepMps) ?? Infinity) - onset.timeS;
-  return BAND_SIGMAS * onset.sigmaS > VALIDITY.widestStartBandS || creptS > VALIDITY.longestCreepS;
+  const timeToS = (levelMps: number): number =>
+    (timeOfReaching(speedMps, levelMps) ?? Infinity) - onset.timeS;
+  return (
+    BAND_SIGMAS * onset.sigmaS > VALIDITY.widestStartBandS ||
+    timeToS(VALIDITY.creepMps) > VALIDITY.longestCreepS ||
+    timeToS(VALIDITY.crawlMps) > VALIDITY.longestCrawlS
+  );
 }

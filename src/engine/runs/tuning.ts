@@ -3,6 +3,8 @@ import { MPS_PER_KMH, MPS_PER_MPH } from '../units';
 
 export const START = {
   armAfterS: 1,
+  /** The filter can lose a new standstill for this long, while it corrects its tilt. */
+  stillLapseS: 0.6,
   triggerG: 0.15,
   triggerSpeedMps: 1.5 * MPS_PER_KMH,
   scaleBySensitivity: { low: 1.5, normal: 1, high: 0.6 } satisfies Record<Sensitivity, number>,
@@ -10,6 +12,8 @@ export const START = {
   pushFrames: 3,
   /** GPS alone may take this long to show a launch. Any longer is no standing start. */
   disarmAfterS: 4,
+  /** Likewise, when its speed is stale as well as late. */
+  latestReportS: 6,
 };
 
 /** Three fixes at 1 Hz. */
@@ -42,6 +46,8 @@ export const BRAKE = {
   settleS: 2.5,
   /** Speeding up again by this much means that it was no stop. */
   abandonGainMps: 3,
+  /** Stale GPS speeds can skip the top of a short run-up, but they show this much of it. */
+  reportedEntryShare: 0.4,
   hoverS: 5,
   longestS: 25,
   /** The run-up that is smoothed with the stop, which shows the GPS lag. */
@@ -63,6 +69,8 @@ export const VALIDITY = {
   widestStartBandS: 0.8,
   creepMps: 3.5,
   longestCreepS: 4,
+  crawlMps: 0.5,
+  longestCrawlS: 1.5,
   /** The live filter and the fit must agree on the standstill to within this. */
   standstillAgreesS: 1.5,
   slopeLimitPct: 2,

@@ -28,6 +28,23 @@ export const DRIVING_CASES: Record<string, RunCase> = {
   'a GPS blip while parked': { mode: 'drag', damage: (atS) => faults.gpsBlip(atS - 2.5) },
   'creeping to the line': { mode: 'drag', script: [wait(5), creep(6), wait(1.8), ...GO] },
   'a long creep': { mode: 'drag', script: [wait(5), creep(30, 1.5), wait(3), ...GO] },
+  'creeping up twice': {
+    mode: 'drag',
+    script: [wait(5), creep(8, 1.2), wait(2), creep(0.5), wait(2), ...GO],
+  },
+  'rolling to a stop': {
+    mode: 'brake',
+    inaccurate: 'may',
+    script: [
+      wait(5),
+      launch({ toMps: 31 }),
+      lift(1),
+      brake({ toMps: 3 }),
+      cruise(1.2, 1.5),
+      brake({ g: 0.15 }),
+      wait(5),
+    ],
+  },
   'reversing first': { mode: 'drag', script: [wait(5), reverse(25, 3), wait(3), ...GO] },
   'slow manual shifts': { mode: 'drag', vehicle: 'hatch', tuning: { shiftS: 1.2 } },
   'a gentle launch': { mode: 'drag', script: [dragRun({ throttle: 0.3, rampS: 0.8 })] },
@@ -44,6 +61,12 @@ export const DRIVING_CASES: Record<string, RunCase> = {
     mode: 'drag',
     script: [wait(5), launch(), lift(1), turnRound(), wait(3), ...GO],
   },
+  'a phone that slips at the launch': {
+    mode: 'drag',
+    script: [wait(6), ...GO],
+    mountSlip: { atS: 6.5, angleDeg: 15 },
+    inaccurate: 'may',
+  },
   'ten runs in a row': { mode: 'drag', script: [repeat(10, dragRun({ toMps: 29 }))] },
   'three stops in a row': { mode: 'brake', script: [repeat(3, brakeRun(ENTRY_MPS))] },
   'a stop after a bend and a long cruise': {
@@ -57,6 +80,11 @@ export const DRIVING_CASES: Record<string, RunCase> = {
       rockBack(),
       wait(3),
     ],
+  },
+  'a stop without a standstill before it': {
+    mode: 'brake',
+    startSpeedMps: 30,
+    script: [cruise(30, 12), brake(), rockBack(), wait(5)],
   },
   'a stop downhill': { mode: 'brake', slopePct: -6 },
   'driving on soon after the stop': {
@@ -85,6 +113,7 @@ const SENSOR_TROUBLE: Record<string, Omit<RunCase, 'mode'>> = {
   'a wild fix': { damage: (atS) => faults.wildFixes(during(atS, 1.5, 2.5), 80, 15) },
   'a speed given as zero': { damage: (atS) => faults.speedlessFixes(during(atS, 2, 3), 0) },
   'fixes without speed': { damage: () => faults.speedlessFixes() },
+  'every speed given as zero': { damage: () => faults.speedlessFixes({}, 0) },
   'a fix at 0,0': {
     damage: (atS) => faults.zeroZeroFixes(during(atS, 1, 2)),
     inaccurate: 'must',

@@ -79,7 +79,8 @@ export class InertialFilter {
   addMotion(step: MotionStep, mode: DriveMode): void {
     const { navigator } = this;
     const tookSnapshot = navigator.advance(step, this.motion);
-    const stillForS = this.lastFixS - (this.reportedStillSinceS ?? Infinity);
+    const stillForS =
+      this.lastFixS - Math.max(this.reportedStillSinceS ?? Infinity, this.standstill.movedOffS);
     this.standstill.update(this.motion, tookSnapshot, {
       speedMps: this.reportedMps ?? 0,
       stillForS,

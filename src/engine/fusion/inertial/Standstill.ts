@@ -1,4 +1,5 @@
-import { dot, length, levelLength, minus, type Vector } from '../../math/vector';
+import { cheapest, steps } from '../../math/series';
+import { dot, length, levelLength, minus, unit, type Vector } from '../../math/vector';
 import { GRAVITY_MPS2 } from '../../units';
 import type { MotionWindow } from '../MotionWindow';
 import { CALIBRATION, NAVIGATOR, STANDSTILL, STILL_SPEED_MPS } from '../tuning';
@@ -13,7 +14,7 @@ const AXES: Vector[] = [
 
 export interface GpsReport {
   speedMps: number;
-  /** How long it has said that the vehicle stands. Negative while it says otherwise. */
+  /** How long it has said, since moving off, that the vehicle stands. Else negative. */
   stillForS: number;
 }
 
@@ -64,7 +65,9 @@ export class Standstill {
     if (!steady) return;
     const { covariance, attitude } = navigator;
     const speedSigmaMps = Math.sqrt(
-      covariance.variance(VELOCITY) + covariance.variance(VELOCITY + 1),
+      navigator.varianceOf(
+        inPhoneAxes(VELOCITY, unit([navigator.velocityMps[0], navigator.velocityMps[1], 0]), 1),
+      ),
     );
     const pushSigmaMps2 = Math.sqrt(
       navigator.varianceOf([
@@ -74,14 +77,10 @@ export class Standstill {
         navigator.varianceOf([[TILT, -GRAVITY_MPS2], ...inPhoneAxes(ACCEL_BIAS, attitude[1], -1)]) +
         motion.levelVariance / 5,
     );
-    // A steady creep feels like a standstill, so the speed that GPS reports must have been lost.
-    const earlier = navigator.history.at(navigator.timeS - STANDSTILL.slowingS);
-    const lostMps = levelLength(minus(earlier, navigator.history.at(navigator.timeS)));
-    const mayHaveStopped =
-      report.stillForS >= 0 || lostMps > Math.max(STILL_SPEED_MPS, 0.6 * report.speedMps);
+    const mayHaveStopped = this.mayHaveStopped(speedMps, report);
     const turnRateRadS = length(minus(steady.turnRateRadS, navigator.gyroBiasRadS));
     if (
-      speedMps > STILL_SPEED_MPS + (mayHaveStopped ? 3 * speedSigmaMps : 0) ||
+      speedMps > STILL_SPEED_MPS + (mayHaveStopped ? STANDSTILL.speedSigmas * speedSigmaMps : 0) ||
       levelLength(navigator.accelerationOf(steady.forceMps2)) >
         STANDSTILL.pushMps2 + 2.5 * pushSigmaMps2 ||
       turnRateRadS > STANDSTILL.turnRateRadS + motion.turnRateVariance ** 0.5
@@ -96,6 +95,20 @@ export class Standstill {
       navigator.observe([[VELOCITY + axis, 1]], residual, STANDSTILL.speedSigmaMps ** 2, Infinity);
     }
     navigator.settle();
+  }
+
+  /** A steady creep feels like a standstill, so the vehicle must have slowed, or GPS must say so. */
+  private mayHaveStopped(speedMps: number, report: GpsReport): boolean {
+    const { history, timeS } = this.navigator;
+    const earlier = steps(timeS - STANDSTILL.slowingS, timeS, STANDSTILL.steadyS).map((pastS) =>
+      history.at(pastS),
+    );
+    const fastest = cheapest(earlier, (velocity) => -levelLength(velocity));
+    const lostMps = dot(minus(fastest, history.at(timeS)), unit(fastest));
+    if (lostMps > Math.max(STILL_SPEED_MPS, STANDSTILL.lostShare * report.speedMps)) return true;
+    // Just after moving off, GPS is late in saying so.
+    const hasGained = speedMps - levelLength(earlier[0]) > STILL_SPEED_MPS;
+    return report.stillForS >= (hasGained ? STANDSTILL.slowingS : 0);
   }
 
   private hold(motion: MotionWindow): void {

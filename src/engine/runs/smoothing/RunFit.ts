@@ -69,12 +69,15 @@ export class RunFit {
     return this.pass.problem.carrier.sensed !== null;
   }
 
-  /** How far the fit puts the standstill from where the live filter felt it. */
+  /**
+   * How far the fit puts the standstill from where the live filter felt it. A fit with motion
+   * readings may well find a later stop that the filter missed.
+   */
   get standstillMissS(): number {
     const { sensedEdgeS, originS, direction } = this.window;
-    return sensedEdgeS === null
-      ? 0
-      : Math.abs(this.clockS(this.onset.timeS) - originS - direction * sensedEdgeS);
+    if (sensedEdgeS === null) return 0;
+    const earlyS = sensedEdgeS - direction * (this.clockS(this.onset.timeS) - originS);
+    return this.usesMotion ? earlyS : Math.abs(earlyS);
   }
 
   /** Window time on the engine's clock. Without motion readings, the positions are that clock. */

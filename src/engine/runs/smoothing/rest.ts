@@ -1,7 +1,8 @@
 import { CALIBRATION, STILL_SPEED_MPS } from '../../fusion/tuning';
-import { median, valueAt, type Series } from '../../math/series';
+import { mean, median } from '../../math/series';
 import {
   across,
+  dot,
   length,
   meanVector,
   minus,
@@ -34,8 +35,8 @@ const between = (jolts: Jolt[], fromS: number, toS: number): Jolt[] =>
   jolts.filter(({ timeS }) => timeS >= fromS && timeS <= toS);
 
 /**
- * Steady readings may as well be steady acceleration or a creep. So the standstill is the stretch
- * that the live filter felt as one, or else the one that GPS bears out. Null when none fits.
+ * Steady readings may as well be steady acceleration or a creep. The standstill is the last steady
+ * stretch that GPS bears out as one. Null when none fits.
  */
 export function findRest(window: RunWindow): Rest | null {
   const { sensedEdgeS } = window;
@@ -45,37 +46,55 @@ export function findRest(window: RunWindow): Rest | null {
   const trials = steadyStretches(jolts)
     .filter(([, toS]) => toS < latestS)
     .flatMap((stretch) => tryRest(window, jolts, stretch) ?? []);
-  const felt = trials.filter(
-    ({ rest }) =>
-      sensedEdgeS !== null && rest.fromS < sensedEdgeS && rest.toS > sensedEdgeS - REST.feltWithinS,
-  );
-  if (felt.length > 0) return felt[felt.length - 1].rest;
-
   const bestMps = Math.min(...trials.map((trial) => trial.misfitMps));
-  const limitMps = Math.min(1.5 * bestMps + 0.5, REST.worstMisfitMps);
-  const fitting = trials.filter((trial) => trial.misfitMps < limitMps);
-  let chosen = fitting.at(0);
-  for (const trial of fitting.slice(1)) {
-    if (chosen && !isRolling(window, trial, chosen.speed)) chosen = trial;
+  const limitMps = Math.min(REST.misfitRatio * bestMps + REST.misfitSlackMps, REST.worstMisfitMps);
+  const fitting = trials.filter((trial) => trial.wasFelt || trial.misfitMps < limitMps);
+  let chosen: Trial | null = null;
+  for (const [i, trial] of fitting.entries()) {
+    const verdict = gpsVerdict(window, trial);
+    const followsOn = chosen === fitting[i - 1];
+    const earlier = trials.filter(({ rest }) => rest.toS < trial.rest.toS);
+    if (verdict ?? (!chosen || isSensedStanding(window, trial, earlier, followsOn))) chosen = trial;
   }
   return chosen?.rest ?? null;
 }
 
 interface Trial {
   rest: Rest;
-  speed: Series;
   lagS: number;
   misfitMps: number;
+  /** The live filter took it for a standstill. */
+  wasFelt: boolean;
+  /** How much speed was lost just before it, in the direction that the vehicle then left in. */
+  slowedMps: number;
 }
 
-/** At a creep, both GPS and the readings since an earlier standstill must say so, as each errs. */
-function isRolling(window: RunWindow, { rest, lagS }: Trial, earlier: Series): boolean {
-  const during = window.waypoints.filter(
-    ({ timeS }) => timeS - lagS < rest.toS && timeS - lagS > Math.max(rest.fromS, rest.toS - 2),
+/** Whether GPS says that the vehicle stood. Just after a stop it often can't tell. */
+function gpsVerdict({ waypoints, direction }: RunWindow, { rest, lagS }: Trial): boolean | null {
+  const reportsMps = waypoints.flatMap(({ timeS, speedMps }) =>
+    timeS - lagS > rest.fromS && timeS - lagS < rest.toS ? (speedMps ?? []) : [],
   );
-  const sensedMps = valueAt(earlier, rest.toS);
-  const isReported = during.every((waypoint) => waypoint.roughSpeedMps > STILL_SPEED_MPS);
-  return sensedMps > (isReported ? 2 * STILL_SPEED_MPS : WINDOW.movingReportMps);
+  if (median(reportsMps) < STILL_SPEED_MPS) return true;
+  if (reportsMps.length < 2 || Math.min(...reportsMps) < WINDOW.stillReportMps) return null;
+  // A receiver that smooths its speed takes seconds to run down.
+  const fallMps = direction * (reportsMps[0] - reportsMps[reportsMps.length - 1]);
+  return fallMps > REST.runDownMps ? null : false;
+}
+
+/** Whether the motion readings say so, given the steady stretches before it, the last of which it may follow on from as one standstill. */
+function isSensedStanding(
+  window: RunWindow,
+  trial: Trial,
+  earlier: Trial[],
+  followsOn: boolean,
+): boolean {
+  const { rest, wasFelt, slowedMps } = trial;
+  // Backing up to the line feels like creeping off, but nobody backs away the moment they stop.
+  if (slowedMps < -STILL_SPEED_MPS) return wasFelt && window.direction > 0;
+  const isLevel = earlier.some(
+    (other) => length(minus(rest.forceMps2, other.rest.forceMps2)) < CALIBRATION.tiltErrorMps2,
+  );
+  return wasFelt || (isLevel && (followsOn || slowedMps > STILL_SPEED_MPS));
 }
 
 function tryRest(window: RunWindow, jolts: Jolt[], [fromS, toS]: number[]): Trial | null {
@@ -105,7 +124,17 @@ function tryRest(window: RunWindow, jolts: Jolt[], [fromS, toS]: number[]): Tria
     underWayS: following[underWay].timeS,
     heading: unit(velocities[later]),
   };
-  return { rest, speed, ...searchLag(window, speed) };
+  const { sensedEdgeS } = window;
+  const wasFelt =
+    sensedEdgeS !== null &&
+    rest.fromS < sensedEdgeS - REST.blockS &&
+    rest.toS > sensedEdgeS - REST.feltWithinS;
+  const slowing = between(jolts, fromS - REST.slowingS, fromS);
+  const slowingMps2 = mean(
+    slowing.map((jolt) => dot(minus(forceMps2, jolt.forceMps2), rest.heading)),
+  );
+  const slowedMps = slowingMps2 * REST.slowingS || 0;
+  return { rest, wasFelt, slowedMps, ...searchLag(window, speed) };
 }
 
 /** The spans of time in which the mean force holds still. */

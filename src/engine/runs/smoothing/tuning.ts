@@ -54,6 +54,12 @@ export const REST = {
   compareS: 3.5,
   feltWithinS: 1.5,
   worstMisfitMps: 2.5,
+  /** A candidate fits if its misfit is within this ratio of the best, plus the slack. */
+  misfitRatio: 1.5,
+  misfitSlackMps: 0.5,
+  /** The slowing that leads into a standstill is summed over this long. */
+  slowingS: 1.5,
+  runDownMps: 0.7,
   /** The onset is sought before the speed passes this. */
   underWayMps: 0.4,
 };

@@ -49,7 +49,7 @@ export interface StandstillHint {
 
 export interface WindowRequest {
   direction: 1 | -1;
-  /** The run is the last to reach this speed. */
+  /** The run is the last to reach this speed on its side of the standstill. */
   reachesMps: number;
   standstill: StandstillHint;
   longestS: number;
@@ -63,16 +63,17 @@ export function cutWindow(readings: CleanReading[], request: WindowRequest): Run
   const { direction, standstill } = request;
   const fixes = withoutStaleFixes(fixesOf(readings));
   const roughMps = roughSpeeds(fixes);
-  let edge = roughMps.findLastIndex((speedMps) => speedMps >= request.reachesMps);
+  let edge = roughMps.findLastIndex(
+    (speedMps, i) =>
+      speedMps >= request.reachesMps && direction * (fixes[i].timeS - standstill.timeS) > 0,
+  );
   if (edge < 0) return null;
-  const fastest = edge;
-  const isUnderWay = (i: number): boolean =>
-    roughMps[i] >= WINDOW.stillReportMps &&
-    direction * (fixes[i].timeS - standstill.timeS) > -LAG.longestS;
-  while (isUnderWay(edge - direction)) edge -= direction;
-  while (edge !== fastest && roughMps[edge] < WINDOW.movingReportMps) edge += direction;
-  let end = fastest;
-  while (isUnderWay(end + direction)) end += direction;
+
+  const isFasterThan = (limitMps: number, i: number): boolean =>
+    roughMps[i] >= limitMps && direction * (fixes[i].timeS - standstill.timeS) > -LAG.longestS;
+  let end = edge;
+  while (isFasterThan(WINDOW.movingReportMps, edge - direction)) edge -= direction;
+  while (isFasterThan(WINDOW.stillReportMps, end + direction)) end += direction;
 
   const originS = fixes[edge].timeS;
   const plane = new LocalPlane(fixes[edge].lat, fixes[edge].lon);
