@@ -43,12 +43,8 @@ export class LapTimer {
   }
 
   private publish(): void {
-    const results = this.venue?.results ?? this.results;
-    if (
-      results.course === this.results.course &&
-      (!results.course || results.laps === this.results.laps)
-    )
-      return;
+    const results = this.venue?.results;
+    if (!results || results === this.results) return;
     this.results = results;
     this.onChange(results);
   }

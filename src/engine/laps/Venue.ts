@@ -1,15 +1,13 @@
 import type { VehicleState } from '../frames';
 import { LocalPlane } from '../math/LocalPlane';
-import { lerp } from '../math/scalar';
 import type { Fix } from '../readings';
 import { CourseSearch } from './course/CourseSearch';
-import { courseFrom, positionOf, type Layout } from './course/Layout';
-import { GapTracker } from './GapTracker';
-import { crossingShare } from './geometry';
-import { LapSheet } from './LapSheet';
-import type { TimedPosition } from './path/Odometry';
+import type { Layout } from './course/Layout';
+import { courseFrom } from './course/storedCourse';
+import type { TimedPosition } from './geometry';
+import { Overlay } from './live/Overlay';
 import { PathSmoother } from './path/PathSmoother';
-import { COURSE, FIXES, GAP } from './tuning';
+import { FIXES } from './tuning';
 import type { Course, LapResults, LiveLap } from './types';
 
 /** The path's newest knot waits for the next to confirm it, and velocities start at its second. */
@@ -17,18 +15,13 @@ const MIN_KNOTS = 3;
 
 /** Lap timing within one flat plane around its first fix. */
 export class Venue {
-  /** A new object whenever something in it changes. */
-  results: LapResults = { course: null, laps: [] };
+  /** A new object whenever something in it changes. Null until a course is found. */
+  results: LapResults | null = null;
   private readonly plane: LocalPlane;
   private readonly smoother = new PathSmoother();
   private readonly search: CourseSearch;
-  private readonly gap = new GapTracker(this.smoother.path);
-  private sheet: LapSheet | null = null;
   private layout: Layout | null = null;
-  private best: { position: number; timeMs: number } | null = null;
-  private lastState: TimedPosition | null = null;
-  /** When the live position crossed the start line, until the fixes catch up. */
-  private earlyStartS: number | null = null;
+  private overlay: Overlay | null = null;
 
   constructor(origin: Fix, knownCourses: readonly Course[]) {
     this.plane = new LocalPlane(origin.lat, origin.lon);
@@ -47,29 +40,11 @@ export class Venue {
 
   addState(state: VehicleState): void {
     this.smoother.addState(state);
-    const line = this.sheet?.candidate.counter.lineAhead;
-    const from = this.lastState;
-    const to = (this.lastState = line ? this.placed(state) : null);
-    if (this.earlyStartS !== null && state.timeS - this.earlyStartS > GAP.unconfirmedS) {
-      this.earlyStartS = null;
-    }
-    if (!line || !from || !to || this.earlyStartS !== null) return;
-    const share = crossingShare(line, from, to, COURSE.lineWidthM / 2);
-    if (share !== null) this.earlyStartS = lerp(from.timeS, to.timeS, share);
+    this.overlay?.addPosition(this.placed(state));
   }
 
   live(timeS: number): LiveLap | null {
-    const { sheet, best, earlyStartS } = this;
-    if (!sheet) return null;
-    const gapS = !best ? null : earlyStartS === null ? this.gap.at(timeS) : 0;
-    const gapMs = gapS === null ? null : Math.round(gapS * 1000);
-    return {
-      index: sheet.currentIndex + (earlyStartS === null ? 0 : 1),
-      elapsedMs: Math.max(0, Math.round((timeS - (earlyStartS ?? sheet.currentStartS)) * 1000)),
-      gapMs,
-      predictedMs: best && gapMs !== null ? best.timeMs + gapMs : null,
-      lastSectorMs: sheet.lastSectorMs,
-    };
+    return this.overlay?.at(timeS) ?? null;
   }
 
   finish(): void {
@@ -78,41 +53,22 @@ export class Venue {
   }
 
   private placed({ timeS, lat, lon }: Fix | VehicleState): TimedPosition {
-    const { eastM, northM } = positionOf(lat, lon, this.plane);
-    return { timeS, eastM, northM };
+    return { timeS, eastM: this.plane.eastM(lon), northM: this.plane.northM(lat) };
   }
 
   private advance(untilS: number, isFinal: boolean): void {
-    this.search.advance(untilS);
+    this.search.advance(untilS, isFinal);
     const { leader } = this.search;
     if (!leader) return;
-    const isNewCourse = leader !== this.sheet?.candidate;
-    const sheet =
-      this.sheet && !isNewCourse ? this.sheet : new LapSheet(leader, this.smoother.path);
-    this.sheet = sheet;
-
-    let { course } = this.results;
-    if (leader.counter.layout !== this.layout) {
-      this.layout = leader.counter.layout;
-      course = leader.known ?? courseFrom(this.layout, this.plane);
+    const { counter, known, sheet } = leader;
+    if (counter.layout !== this.layout) {
+      this.layout = counter.layout;
+      this.results = { course: known ?? courseFrom(this.layout, this.plane), laps: sheet.laps };
       this.smoother.follow(this.layout.outline);
+    } else if (this.results && sheet.laps !== this.results.laps) {
+      this.results = { ...this.results, laps: sheet.laps };
     }
-    const lapsBefore = sheet.laps.length;
-    const isRelisted = sheet.update(isFinal);
-    if (isRelisted || course !== this.results.course) {
-      this.results = { course, laps: sheet.laps };
-      const position = sheet.laps.findIndex((lap) => lap.isBest);
-      this.best = position < 0 ? null : { position, timeMs: sheet.laps[position].timeMs };
-    }
-    if (isNewCourse || sheet.laps.length > lapsBefore) {
-      this.earlyStartS = null;
-      this.gap.restart(sheet.currentStartS);
-    }
-    if (!this.best) return;
-    const { position } = this.best;
-    this.gap.update(sheet.currentStartS, {
-      startS: sheet.startOf(position),
-      endS: sheet.startOf(position + 1),
-    });
+    if (leader !== this.overlay?.candidate) this.overlay = new Overlay(leader, this.smoother.path);
+    this.overlay.update();
   }
 }

@@ -4,6 +4,10 @@ export interface Position {
   northM: number;
 }
 
+export interface TimedPosition extends Position {
+  timeS: number;
+}
+
 /** A place and a direction of travel, as a unit vector. A timing line is the pose at its middle. */
 export interface Pose extends Position {
   towardEast: number;

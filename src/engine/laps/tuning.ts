@@ -8,10 +8,15 @@ export const FIXES = {
   usualAccuracyM: 5,
   /** More than any tyre gives, so a fix that implies it is wild. */
   maxAccelMps2: 25,
+  /** What most driving stays within. A wild fix's velocity is believed only that far. */
+  usualAccelMps2: 10,
   /** Slack on that test, for noise and for time stamps that jitter. */
   wildMarginM: 10,
+  velocityMarginMps: 2,
   /** Fixes that disagree with the path for this long are right, and the path starts again. */
   maxRefusalS: 3.5,
+  /** Positions that jump and stay there for this long are believed. */
+  maxJumpWaitS: 2.5,
   /** A receiver's heading means nothing below this, and a repeated value is a real one. */
   movingMps: 1.5,
   /** A flat plane's scale is 0.5% out at this range, so the search starts again on a new one. */
@@ -55,6 +60,8 @@ export const RECEIVER = {
   minLagS: -0.3,
   maxLagS: 2.1,
   lagStepS: 0.1,
+  /** The evidence, in m², that it takes to half believe that the receiver smooths its reports. */
+  smoothingDoubt: 10,
   /** A mismatch beyond this is a fault and says no more about the lag. */
   maxMismatchM: 6,
   /** Below this the direction between two fixes is mostly noise. */
@@ -103,8 +110,12 @@ export const PATH = {
   /** A fix is wild when it is both this many standard deviations and this far from the path. */
   wildSigmas: 5,
   wildM: 4,
+  /** A velocity this far from what the fixes on both sides show is wild. Braking explains less. */
+  wildMps: 4,
   /** Later fixes say next to nothing about the drift this long before. */
   smoothingS: 50,
+  /** What is kept on both sides of a best lap when the path around it is forgotten. */
+  keptMarginS: 20,
 } as const;
 
 /** Finding the course. The first four are the product's rule for the line. */
@@ -119,6 +130,8 @@ export const COURSE = {
   overlapM: 50,
   /** Above the longest road course that is raced. */
   maxLengthM: 65_000,
+  /** What lies further back than that is forgotten in stretches this long. */
+  forgetEveryM: 5000,
   /** Nearer than this is the same road and not a leg beside it. */
   sameRoadM: 8,
   /** A loop that repeats more of itself than this is several laps. */
@@ -165,8 +178,17 @@ export const LAPS = {
   runUpM: 120,
   /** Slower than this is a stop. */
   stopMps: 1.2,
-  /** One missed fix at the line costs hundredths, and two can cost tenths. */
-  maxLineGapS: 2.5,
+  /** The fixes around a stop are no farther apart than this makes them, whatever the speed says. */
+  stopChordMps: 4,
+  /** Positions that jump this soon before or after the line may still be out when it is crossed. */
+  jumpReachS: 12,
+  /** A jump that would move a crossing by less is let pass. */
+  maxJumpS: 0.1,
+  /** A jump this long in time, and this straight along the road, is the clock's. */
+  clockJumpS: 0.4,
+  clockJumpRad: 20 * RAD_PER_DEG,
+  /** Two missed fixes at the line cost hundredths, and three can cost tenths. */
+  maxLineGapS: 3.5,
   /** A crossing is looked for this far either side of where it was last timed. */
   retimeReachS: 2,
   /** Listed times are corrected at most this often, so that the list doesn't flicker. */

@@ -1,31 +1,14 @@
 import type { LocalPlane } from '../../math/LocalPlane';
 import { distanceBetween } from '../geometry';
 import type { Path } from '../path/Path';
-import { COURSE, LAPS } from '../tuning';
+import { COURSE } from '../tuning';
 import type { Course } from '../types';
+import { Candidate } from './Candidate';
 import { LapCounter } from './LapCounter';
-import { beginsInPits, layoutAlong, layoutFrom, positionOf, type Layout } from './Layout';
+import { beginsInPits, layoutAlong, type Layout } from './Layout';
 import { LoopFinder, type Loop } from './LoopFinder';
+import { layoutFrom, positionOf } from './storedCourse';
 import { Trail, type TrailPoint } from './Trail';
-
-/** A course that the vehicle may be lapping. */
-export interface Candidate {
-  counter: LapCounter;
-  /** The saved course that it is, if any. */
-  known: Course | null;
-  /** What each lap of it counts for. */
-  lapWeight: number;
-  /** What the loop that found it counts for, in laps. */
-  findingLaps: number;
-}
-
-/** How much of the drive a candidate accounts for. Zero until it can be shown. */
-function evidenceFor({ counter, known, lapWeight, findingLaps }: Candidate): number {
-  const { cleanLaps, laps } = counter;
-  if (!known) return lapWeight * (cleanLaps + findingLaps);
-  if (cleanLaps > 0) return lapWeight * (cleanLaps + COURSE.knownBonusLaps);
-  return laps.length > 0 ? Number.MIN_VALUE : 0;
-}
 
 const firstCrossingOf = ({ counter }: Candidate): number => counter.laps[0].crossings[0].trailIndex;
 
@@ -58,25 +41,32 @@ export class CourseSearch {
   private nextLookM = 0;
 
   constructor(
-    path: Path,
+    private readonly path: Path,
     private readonly plane: LocalPlane,
     knownCourses: readonly Course[],
   ) {
     this.trail = new Trail(path);
-    this.finder = new LoopFinder(this.trail.points);
+    this.finder = new LoopFinder(this.trail);
     this.unvisited = knownCourses;
   }
 
   /** Follows the path up to `untilS`. */
-  advance(untilS: number): void {
+  advance(untilS: number, isFinal: boolean): void {
     const { trail } = this;
     for (let point = trail.next(untilS); point; point = trail.next(untilS)) {
       if (point.distanceM >= this.nextLookM) this.wakeKnownCourses(point);
-      for (const { counter } of this.candidates) counter.advance(trail.points.length - 1);
+      for (const { counter } of this.candidates) counter.advance(trail.lastIndex);
       const loop = this.finder.advance();
       if (loop && !this.isExplained(loop) && this.finder.isSingleLap(loop)) this.addFound(loop);
     }
-    this.chooseLeader();
+    for (const candidate of this.candidates) {
+      candidate.sheet.update(isFinal);
+      if (candidate.beats(this.leader)) this.leader = candidate;
+    }
+    if (!trail.forget()) return;
+    this.finder.forget();
+    const bestLaps = this.candidates.flatMap(({ sheet }) => sheet.quickestSpans);
+    this.path.forgetBefore(trail.at(trail.firstIndex).timeS, bestLaps);
   }
 
   private wakeKnownCourses(point: TrailPoint): void {
@@ -85,19 +75,19 @@ export class CourseSearch {
       const line = positionOf(known.sfLine.lat1, known.sfLine.lon1, this.plane);
       if (distanceBetween(line, point) > known.lengthM / 2 + COURSE.minLengthM) return true;
       const counter = new LapCounter(layoutFrom(known, this.plane), this.trail, false);
-      this.candidates.push({ counter, known, lapWeight: known.lengthM, findingLaps: 0 });
+      this.candidates.push(new Candidate(counter, this.path, known, known.lengthM, 0));
       return false;
     });
   }
 
   private isExplained({ first }: Loop): boolean {
-    const sinceM = this.trail.points[first].distanceM + COURSE.overlapM;
+    const sinceM = this.trail.at(first).distanceM + COURSE.overlapM;
     return this.candidates.some(({ counter }) => counter.follower.followedSinceM <= sinceM);
   }
 
   private addFound(loop: Loop): void {
-    const { points } = this.trail;
-    const [from, to] = [points[loop.first], points[loop.last]];
+    const { trail } = this;
+    const [from, to] = [trail.at(loop.first), trail.at(loop.last)];
     const lengthM = to.distanceM - from.distanceM;
     const draft = this.candidates.find((candidate) => isDraftOf(candidate, loop, lengthM));
     const start = draft ? firstCrossingOf(draft) : loop.last;
@@ -105,7 +95,7 @@ export class CourseSearch {
     const counter = new LapCounter(this.layoutOf(loop, start), this.trail, true);
     counter.startAt(start);
     counter.follower.followedSinceM = from.distanceM;
-    for (let i = start + 1; i < points.length; i++) counter.advance(i);
+    for (let i = start + 1; i <= trail.lastIndex; i++) counter.advance(i);
 
     const pace = Math.min(1, lengthM / (to.timeS - from.timeS) / COURSE.racingMps);
     const findingLaps = Math.min(
@@ -113,16 +103,16 @@ export class CourseSearch {
       draft ? worthOfRevision(draft, loop) : 1,
     );
     this.makeRoom();
-    this.candidates.push({ counter, known: null, lapWeight: lengthM * pace, findingLaps });
+    this.candidates.push(new Candidate(counter, this.path, null, lengthM * pace, findingLaps));
   }
 
   private worthOf({ first, last }: Loop, { layout }: LapCounter): number {
-    const { points } = this.trail;
+    const { trail } = this;
     const isFromPits =
       beginsInPits(layout.outline.points) &&
-      points[first].speedMps < COURSE.pitPaceShare * points[last].speedMps;
+      trail.at(first).speedMps < COURSE.pitPaceShare * trail.at(last).speedMps;
     const pitExit = isFromPits ? COURSE.pitExitShare * (last - first) : 0;
-    const inside = points.slice(first + 1);
+    const inside = trail.between(first + 1, trail.lastIndex);
     // A loop with a stop in it may be a drag strip and its return road. A clean lap will tell.
     if (inside.some((point, i) => point.followsStop && i >= pitExit)) return 0;
     return inside.some((point) => point.isBlind) ? COURSE.doubtfulShare : 1;
@@ -140,26 +130,7 @@ export class CourseSearch {
       (candidate) => !candidate.known && candidate !== this.leader,
     );
     if (rivals.length < COURSE.maxFound - 1) return;
-    const weakest = rivals.reduce((a, b) => (evidenceFor(b) < evidenceFor(a) ? b : a));
+    const weakest = rivals.reduce((a, b) => (b.evidence < a.evidence ? b : a));
     this.candidates = this.candidates.filter((candidate) => candidate !== weakest);
-  }
-
-  private chooseLeader(): void {
-    for (const candidate of this.candidates) {
-      if (evidenceFor(candidate) > 0 && this.beatsLeader(candidate)) this.leader = candidate;
-    }
-  }
-
-  private beatsLeader(candidate: Candidate): boolean {
-    const { leader } = this;
-    if (!leader) return true;
-    const lead = evidenceFor(candidate) - evidenceFor(leader);
-    if (!leader.known || leader.counter.cleanLaps > 0) {
-      return lead > COURSE.takeoverShare * candidate.lapWeight;
-    }
-    // Saved layouts that share a start line: the one that has been kept to for longest.
-    const longerM =
-      leader.counter.follower.followedSinceM - candidate.counter.follower.followedSinceM;
-    return lead > 0 || (lead === 0 && longerM > LAPS.detourM);
   }
 }

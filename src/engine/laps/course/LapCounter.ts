@@ -1,7 +1,6 @@
 import { clamp, lerp } from '../../math/scalar';
 import { crossingShare, type Pose } from '../geometry';
 import { COURSE, LAPS } from '../tuning';
-
 import { Follower } from './Follower';
 import { beginsInPits, redrawn, SECTOR_COUNT, type Layout } from './Layout';
 import type { Trail } from './Trail';
@@ -10,12 +9,12 @@ const HALF_WIDTH_M = COURSE.lineWidthM / 2;
 
 /** From the least telling to the most. */
 const ROUTE_FLAWS = [null, 'detour', 'short_cut', 'pit_stop'] as const;
-export type RouteFlaw = (typeof ROUTE_FLAWS)[number];
+type RouteFlaw = (typeof ROUTE_FLAWS)[number];
 
 const worseOf = (a: RouteFlaw, b: RouteFlaw): RouteFlaw =>
   ROUTE_FLAWS.indexOf(b) > ROUTE_FLAWS.indexOf(a) ? b : a;
 
-export interface Crossing {
+interface Crossing {
   line: Pose;
   timeS: number;
   /** The first trail point past the line. */
@@ -74,18 +73,24 @@ export class LapCounter {
 
   /** Starts the first lap, given the first trail point on or past the start line. */
   startAt(trailIndex: number): void {
-    const point = this.trail.points[trailIndex];
+    const point = this.trail.at(trailIndex);
     this.follower.restart(this.layout.outline, point);
     this.seenIndex = trailIndex;
+    this.laps.length = this.nextLine = 0;
+    this.flawSinceSeen = null;
+    this.isPitting = false;
     this.pass(point.timeS, trailIndex);
   }
 
   advance(trailIndex: number): void {
     const { follower } = this;
-    const point = this.trail.points[trailIndex];
+    const point = this.trail.at(trailIndex);
     follower.advance(point);
     if (point.followsStop) this.stoppedAtM = point.distanceM;
-    if (this.laps.length === 0) return this.awaitFlyingStart(trailIndex);
+    // A first crossing that led nowhere, as from a paddock beside the line, gives way to the next.
+    const hasSetOut = this.isDraft || this.laps.length > 1 || this.laps[0]?.crossings.length > 1;
+    if (!hasSetOut && this.isFlyingStart(trailIndex)) return this.startAt(trailIndex);
+    if (this.laps.length === 0) return;
 
     const isOnTrack = follower.onTrackAtM === point.distanceM;
     this.isPitting ||= point.followsStop && !isOnTrack;
@@ -103,14 +108,14 @@ export class LapCounter {
     if (isOnTrack) this.isPitting = false;
   }
 
-  private awaitFlyingStart(trailIndex: number): void {
-    const { points } = this.trail;
-    const point = points[trailIndex];
-    if (!this.follower.isOnCourse || point.distanceM - this.stoppedAtM < LAPS.runUpM) return;
-    const line = this.layout.lines[0];
-    if (crossingShare(line, points[trailIndex - 1], point, HALF_WIDTH_M) !== null) {
-      this.startAt(trailIndex);
-    }
+  private isFlyingStart(trailIndex: number): boolean {
+    const { trail, layout } = this;
+    const point = trail.at(trailIndex);
+    return (
+      this.follower.isOnCourse &&
+      point.distanceM - this.stoppedAtM >= LAPS.runUpM &&
+      crossingShare(layout.lines[0], trail.at(trailIndex - 1), point, HALF_WIDTH_M) !== null
+    );
   }
 
   private mark(flaw: RouteFlaw): void {
@@ -132,12 +137,16 @@ export class LapCounter {
   }
 
   private crossingWithin(reachM: number, trailIndex: number): Crossing | null {
-    const { points } = this.trail;
+    const { trail } = this;
     const line = this.layout.lines[this.nextLine];
-    for (let i = this.seenIndex + 1; i <= trailIndex; i++) {
-      const share = crossingShare(line, points[i - 1], points[i], reachM);
+    for (let i = Math.max(this.seenIndex, trail.firstIndex) + 1; i <= trailIndex; i++) {
+      const share = crossingShare(line, trail.at(i - 1), trail.at(i), reachM);
       if (share !== null)
-        return { line, timeS: lerp(points[i - 1].timeS, points[i].timeS, share), trailIndex: i };
+        return {
+          line,
+          timeS: lerp(trail.at(i - 1).timeS, trail.at(i).timeS, share),
+          trailIndex: i,
+        };
     }
     return null;
   }
@@ -154,8 +163,8 @@ export class LapCounter {
       this.pass(crossing.timeS, crossing.trailIndex);
       return true;
     }
-    const { points } = this.trail;
-    const unseen = points.slice(seenIndex + 1, trailIndex);
+    const { trail } = this;
+    const unseen = trail.between(seenIndex + 1, trailIndex - 1);
     if (pastDueM < (unseen.length > 0 ? 0 : LAPS.lineWindowM)) return false;
     if (isStartLine && !unseen.some((point) => point.isBlind)) {
       // The line was bypassed, so the lap runs on until it is next crossed.
@@ -164,7 +173,7 @@ export class LapCounter {
       return true;
     }
     const share = clamp(1 - pastDueM / (follower.progressM - seenProgressM), 0, 1);
-    this.pass(lerp(points[seenIndex].timeS, points[trailIndex].timeS, share), trailIndex);
+    this.pass(lerp(trail.at(seenIndex).timeS, trail.at(trailIndex).timeS, share), trailIndex);
     return true;
   }
 
@@ -180,7 +189,7 @@ export class LapCounter {
     if (nextLine > 0) lap.crossings.push(crossing);
     else {
       if (lap?.flaw === null) this.cleanLaps++;
-      const sinceStopM = this.trail.points[trailIndex].distanceM - this.stoppedAtM;
+      const sinceStopM = this.trail.at(trailIndex).distanceM - this.stoppedAtM;
       const flaw = sinceStopM < LAPS.rejoinM ? 'pit_stop' : null;
       laps.push({ number: this.circuits, crossings: [crossing], flaw });
     }
@@ -197,7 +206,7 @@ export class LapCounter {
     this.isDraft = false;
     this.layout = redrawn(this.layout, points);
     this.circuitsBeforeRestart = this.laps[this.laps.length - 1].number;
-    follower.restart(this.layout.outline, trail.points[end]);
-    for (let i = end + 1; i <= trailIndex; i++) follower.advance(trail.points[i]);
+    follower.restart(this.layout.outline, trail.at(end));
+    for (let i = end + 1; i <= trailIndex; i++) follower.advance(trail.at(i));
   }
 }

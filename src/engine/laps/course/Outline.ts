@@ -1,5 +1,5 @@
 import { aheadOf, alignment, distanceBetween, poseAlong, type Pose } from '../geometry';
-import type { Road } from '../path/PathSmoother';
+import type { Road } from '../path/DriftFilter';
 import { COURSE, LAPS, PATH } from '../tuning';
 import { PointGrid } from './PointGrid';
 

@@ -20,6 +20,12 @@ export class PointGrid {
     else if (cell.push(index) > MAX_CELL_POINTS) cell.shift();
   }
 
+  forgetBefore(index: number): void {
+    this.cells.forEach((cell, key) => {
+      if (cell[cell.length - 1] < index) this.cells.delete(key);
+    });
+  }
+
   /** The cells that hold every point within `radiusM`, each in ascending order. */
   around({ eastM, northM }: Position, radiusM: number): number[][] {
     const found: number[][] = [];

@@ -7,12 +7,14 @@ export interface TrailPoint extends PathPoint {
   distanceM: number;
   /** Whether the vehicle stopped since the point before. */
   followsStop: boolean;
+  /** The index of the pass before on the very same road, once the loop finder has seen one. */
+  earlierPass: number | null;
 }
 
 /** The longest step along the path, so that no stop falls between two. */
 const MAX_STEP_S = 0.5;
 
-/** Takes the place of points too far back to be part of any lap, so that indexes stay valid. */
+/** Stands for any point too far back to be part of a lap. */
 const FORGOTTEN: TrailPoint = {
   timeS: 0,
   eastM: 1e9,
@@ -21,18 +23,35 @@ const FORGOTTEN: TrailPoint = {
   towardNorth: 1,
   speedMps: 0,
   isBlind: true,
+  isStopped: false,
   distanceM: -Infinity,
   followsStop: false,
+  earlierPass: null,
 };
 
 /** The path as evenly spaced points, which is the form that finding and following a course need. */
 export class Trail {
-  readonly points: TrailPoint[] = [];
+  /** The index of the oldest point that is not forgotten. Indexes count from the drive's start. */
+  firstIndex = 0;
+  private points: TrailPoint[] = [];
   private cursorS: number | null = null;
   private hasStopped = false;
-  private forgottenCount = 0;
 
   constructor(private readonly path: Path) {}
+
+  get lastIndex(): number {
+    return this.firstIndex + this.points.length - 1;
+  }
+
+  at(index: number): TrailPoint {
+    return this.points[index - this.firstIndex] ?? FORGOTTEN;
+  }
+
+  /** The points from `first` to `last`, less any that are forgotten. */
+  between(first: number, last: number): TrailPoint[] {
+    const { firstIndex } = this;
+    return this.points.slice(Math.max(0, first - firstIndex), Math.max(0, last + 1 - firstIndex));
+  }
 
   /** Adds and returns the next point, if the path reaches one by `untilS`. */
   next(untilS: number): TrailPoint | null {
@@ -41,27 +60,35 @@ export class Trail {
     while (this.cursorS <= untilS) {
       const point = this.path.at(this.cursorS);
       const stepM = last ? distanceBetween(last, point) : 0;
-      const isStopped = point.speedMps < LAPS.stopMps;
-      const isDue = !isStopped && (!last || stepM > 0.8 * COURSE.spacingM);
-      const remainingM = isDue || isStopped ? COURSE.spacingM : COURSE.spacingM - stepM;
+      const isSlow = point.speedMps < LAPS.stopMps;
+      const isDue = !isSlow && (!last || stepM > 0.8 * COURSE.spacingM);
+      const remainingM = isDue || isSlow ? COURSE.spacingM : COURSE.spacingM - stepM;
       this.cursorS += Math.min(MAX_STEP_S, remainingM / point.speedMps);
-      this.hasStopped ||= isStopped;
+      this.hasStopped ||= point.isStopped;
       if (!isDue) continue;
       const added = point as TrailPoint;
       added.distanceM = (last?.distanceM ?? 0) + stepM;
       added.followsStop = this.hasStopped;
+      added.earlierPass = null;
       this.hasStopped = false;
       this.points.push(added);
-      while (added.distanceM - this.points[this.forgottenCount].distanceM > COURSE.maxLengthM) {
-        this.points[this.forgottenCount++] = FORGOTTEN;
-      }
       return added;
     }
     return null;
   }
 
+  /** Forgets what is too far back to be part of a lap, a stretch at a time. Returns whether it did. */
+  forget(): boolean {
+    const keptFromM = this.at(this.lastIndex).distanceM - COURSE.maxLengthM;
+    if (!(this.points[0]?.distanceM < keptFromM - COURSE.forgetEveryM)) return false;
+    const count = this.points.findIndex((point) => point.distanceM >= keptFromM);
+    this.points = this.points.slice(count);
+    this.firstIndex += count;
+    return true;
+  }
+
   /** The points from `first` to `last`, moved to where the path has since been revised to. */
   revised(first: number, last: number): PathPoint[] {
-    return this.points.slice(first, last + 1).map(({ timeS }) => this.path.at(timeS));
+    return this.between(first, last).map(({ timeS }) => this.path.at(timeS));
   }
 }

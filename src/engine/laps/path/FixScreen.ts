@@ -1,6 +1,5 @@
-import { distanceBetween } from '../geometry';
+import { distanceBetween, type TimedPosition } from '../geometry';
 import { FIXES } from '../tuning';
-import type { TimedPosition } from './Odometry';
 
 /** How far `next` is from carrying straight on from the other two. */
 function missM(previous: TimedPosition, latest: TimedPosition, next: TimedPosition): number {
@@ -12,11 +11,12 @@ function missM(previous: TimedPosition, latest: TimedPosition, next: TimedPositi
   return distanceBetween(straightOn, next);
 }
 
-function isReachable(previous: TimedPosition, latest: TimedPosition, next: TimedPosition): boolean {
-  const reachM =
-    (FIXES.maxAccelMps2 * (next.timeS - latest.timeS) * (next.timeS - previous.timeS)) / 2;
-  return missM(previous, latest, next) < FIXES.wildMarginM + reachM;
-}
+/** How far an acceleration of 1 m/s² would take it from there. */
+const reachM = (previous: TimedPosition, latest: TimedPosition, next: TimedPosition): number =>
+  ((next.timeS - latest.timeS) * (next.timeS - previous.timeS)) / 2;
+
+/** `replaces_last` admits a position, which shows the one before it to have been wild. */
+type Verdict = 'admitted' | 'refused' | 'replaces_last';
 
 /** Refuses positions that no vehicle could have reached, and copies of the last one. */
 export class FixScreen {
@@ -24,24 +24,30 @@ export class FixScreen {
   private recent: TimedPosition[] = [];
   private lastSeen: TimedPosition | null = null;
 
-  admits(position: TimedPosition, speedMps: number | null): boolean {
+  judge(position: TimedPosition, speedMps: number | null): Verdict {
     const isCopy = this.lastSeen !== null && distanceBetween(this.lastSeen, position) === 0;
     this.lastSeen = position;
-    if (isCopy && (speedMps ?? this.recentSpeedMps) > FIXES.movingMps) return false;
+    if (isCopy && (speedMps ?? this.recentSpeedMps) > FIXES.movingMps) return 'refused';
 
     const [latest, previous, earlier] = this.recent;
-    if (!previous || isReachable(previous, latest, position)) {
-      this.recent = [position, ...this.recent.slice(0, 2)];
-      return true;
-    }
-    // Either this one is wild, or the last one was and slipped through.
-    if (earlier && missM(earlier, previous, position) < 2 * missM(earlier, previous, latest)) {
+    const takesMore = (accelMps2: number): boolean =>
+      missM(previous, latest, position) >
+      FIXES.wildMarginM + accelMps2 * reachM(previous, latest, position);
+    // A real swerve goes on, and a wild fix comes back.
+    const cameBack = (): boolean =>
+      missM(earlier, previous, position) < 2 * missM(earlier, previous, latest);
+    if (earlier && takesMore(FIXES.usualAccelMps2) && cameBack()) {
       this.recent = [position, previous, earlier];
-      return true;
+      return 'replaces_last';
     }
-    if (position.timeS - latest.timeS < FIXES.maxRefusalS) return false;
-    this.recent = [position];
-    return true;
+    if (!previous || !takesMore(FIXES.maxAccelMps2)) {
+      this.recent = [position, ...this.recent.slice(0, 2)];
+    } else if (position.timeS - latest.timeS >= FIXES.maxRefusalS) {
+      this.recent = [position];
+    } else {
+      return 'refused';
+    }
+    return 'admitted';
   }
 
   private get recentSpeedMps(): number {

@@ -2,13 +2,10 @@ import type { VehicleState } from '../../frames';
 import { wrapAngle } from '../../math/scalar';
 import type { Fix } from '../../readings';
 import { GRAVITY_MPS2, RAD_PER_DEG } from '../../units';
-import { distanceBetween, type Position } from '../geometry';
+import { distanceBetween, type Position, type TimedPosition } from '../geometry';
 import { FIXES, ODOMETRY } from '../tuning';
+import type { Series } from './Series';
 import { Signal } from './Signal';
-
-export interface TimedPosition extends Position {
-  timeS: number;
-}
 
 /** The travel between two instants, and the velocity at the second. */
 export interface Travel extends Position {
@@ -28,25 +25,26 @@ export class Odometry {
   readonly course = new Signal(ODOMETRY.course, ODOMETRY.chordCourseNoiseRad);
   private lastFix: Fix | null = null;
   private chordStart: TimedPosition | null = null;
+  private lastChordStart: TimedPosition | null = null;
 
   /** Takes a fix's speed and heading, unless they are stale copies or impossible. */
-  addVelocity(fix: Fix): void {
+  addVelocity(fix: Fix, maxAccelMps2: number): void {
     const { timeS } = fix;
     // Some phones say zero for what they don't know.
     const isUnderWay = this.speed.fromPositions.lastValue > ODOMETRY.underWayMps;
     const speedMps = fix.speedMps === 0 && isUnderWay ? null : fix.speedMps;
     const headingDeg = fix.headingDeg === 0 ? null : fix.headingDeg;
-    const speeds = this.speed.reported;
+    const [speeds, courses] = [this.speed.raw, this.course.raw];
+    const isInReach = (series: Series, value: number, mpsPerUnit: number): boolean =>
+      Math.abs(value - series.lastValue) * mpsPerUnit <
+      FIXES.velocityMarginMps + maxAccelMps2 * (timeS - series.lastTimeS);
     const isMoving = speedMps === null || speedMps > FIXES.movingMps;
     if (speedMps !== null && !(isMoving && speedMps === this.lastFix?.speedMps)) {
-      const reachMps = FIXES.movingMps + FIXES.maxAccelMps2 * (timeS - speeds.lastTimeS);
-      if (Math.abs(speedMps - speeds.lastValue) < reachMps) this.speed.report(timeS, speedMps);
+      if (isInReach(speeds, speedMps, 1)) this.speed.report(timeS, speedMps);
     }
     if (headingDeg !== null && isMoving && headingDeg !== this.lastFix?.headingDeg) {
-      this.course.report(
-        timeS,
-        unwrapped(headingDeg * RAD_PER_DEG, this.course.reported.lastValue),
-      );
+      const courseRad = unwrapped(headingDeg * RAD_PER_DEG, courses.lastValue);
+      if (isInReach(courses, courseRad, speeds.lastValue)) this.course.report(timeS, courseRad);
     }
     this.lastFix = fix;
   }
@@ -60,7 +58,15 @@ export class Odometry {
     const courseRad = Math.atan2(position.eastM - start.eastM, position.northM - start.northM);
     this.speed.fromPositions.add(middleS, distanceBetween(start, position) / spanS);
     courses.add(middleS, unwrapped(courseRad, courses.lastValue));
-    this.chordStart = position;
+    [this.lastChordStart, this.chordStart] = [start, position];
+  }
+
+  /** Takes back the latest position. */
+  removePosition(position: TimedPosition): void {
+    if (position !== this.chordStart) return;
+    this.chordStart = this.lastChordStart;
+    this.speed.fromPositions.removeLast();
+    this.course.fromPositions.removeLast();
   }
 
   addState({ timeS, speedMps, longG, latG, usesMotion }: VehicleState): void {

@@ -1,30 +1,25 @@
-import { aheadOf, poseAlong, type Pose } from '../geometry';
+import { aheadOf, type Pose } from '../geometry';
 import { LAPS, PATH } from '../tuning';
-import type { TimedPosition } from './Odometry';
+import { checkVelocity, type Knot } from './Knot';
 import { indexAt } from './Series';
-
-/** The path at one fix. Later fixes revise it in place. */
-export interface Knot extends TimedPosition {
-  eastMps: number;
-  northMps: number;
-  velocityErrorMps: number;
-  /** The error along the road in the step from the knot before, which drift has no part in. */
-  stepErrorM: number;
-  /** False when the fix was wild or of poor accuracy. */
-  isSound: boolean;
-}
 
 export interface PathPoint extends Pose {
   timeS: number;
   speedMps: number;
-  /** In a dropout, where the path is only a straight line. */
+  /** In a dropout or a jump, where the path is only a straight line. */
   isBlind: boolean;
+  isStopped: boolean;
+}
+
+export interface Span {
+  startS: number;
+  endS: number;
 }
 
 const NEWTON_STEPS = 6;
 const NEWTON_TOLERANCE_S = 0.002;
 
-/** Where the vehicle was at any time of the drive. */
+/** Where the vehicle was at any time that a lap may still need. */
 export class Path {
   readonly knots: Knot[] = [];
   private readonly times: number[] = [];
@@ -38,6 +33,30 @@ export class Path {
     this.times.push(knot.timeS);
   }
 
+  removeLast(): void {
+    this.knots.pop();
+    this.times.pop();
+  }
+
+  checkVelocitiesAfter(timeS: number): void {
+    const { knots } = this;
+    for (let i = knots.length - 2; i > 0 && knots[i].timeS > timeS; i--) {
+      checkVelocity(knots[i - 1], knots[i], knots[i + 1]);
+    }
+  }
+
+  /** Forgets what came before `timeS`, except around the spans in `kept`. */
+  forgetBefore(timeS: number, kept: readonly Span[]): void {
+    const isKept = (knot: Knot): boolean =>
+      [...kept, { startS: timeS, endS: Infinity }].some(
+        ({ startS, endS }) =>
+          knot.timeS > startS - PATH.keptMarginS && knot.timeS < endS + PATH.keptMarginS,
+      );
+    const knots = this.knots.filter(isKept);
+    this.knots.length = this.times.length = 0;
+    for (const knot of knots) this.add(knot);
+  }
+
   indexAt(timeS: number): number {
     return indexAt(this.times, timeS);
   }
@@ -48,7 +67,7 @@ export class Path {
     const from = this.knots[i];
     const to = this.knots[i + 1];
     const spanS = to.timeS - from.timeS;
-    const isBlind = spanS > PATH.blindGapS;
+    const isBlind = spanS > PATH.blindGapS || to.jump !== null;
     const u = (timeS - from.timeS) / spanS;
     const chordEast = (to.eastM - from.eastM) / spanS;
     const chordNorth = (to.northM - from.northM) / spanS;
@@ -72,6 +91,7 @@ export class Path {
       towardNorth: speedMps > 0 ? northMps / speedMps : 1,
       speedMps,
       isBlind,
+      isStopped: speedMps < LAPS.stopMps && Math.hypot(chordEast, chordNorth) < LAPS.stopChordMps,
     };
   }
 
@@ -91,6 +111,13 @@ export class Path {
     return nearS;
   }
 
+  /** The knots from `fromS` to `toS` at which the positions jumped. */
+  jumpsBetween(fromS: number, toS: number): Knot[] {
+    return this.knots
+      .slice(this.indexAt(fromS) + 1, this.indexAt(toS) + 1)
+      .filter(({ jump }) => jump);
+  }
+
   /** The longest wait between sound fixes that touches the stretch from `fromS` to `toS`. */
   longestGapS(fromS: number, toS: number): number {
     const { knots } = this;
@@ -105,5 +132,3 @@ export class Path {
     return longestS;
   }
 }
-
-export const poseOf = (knot: Knot): Pose => poseAlong(knot, knot.eastMps, knot.northMps);

@@ -1,33 +1,13 @@
 import { clamp, wrapAngle } from '../../math/scalar';
-import { distanceBetween } from '../geometry';
+import { distanceBetween, type TimedPosition } from '../geometry';
 import { ODOMETRY, RECEIVER } from '../tuning';
-import type { Odometry, TimedPosition } from './Odometry';
+import { LagSearch } from './LagSearch';
+import type { Odometry } from './Odometry';
 import { ScatterGauge } from './ScatterGauge';
 import type { Series } from './Series';
 
-const LAG_COUNT = Math.round((RECEIVER.maxLagS - RECEIVER.minLagS) / RECEIVER.lagStepS) + 1;
 /** Two-point Gauss quadrature samples this share of a span either side of its middle. */
 const GAUSS_OFFSET = 0.5 / Math.sqrt(3);
-
-/** Finds the delay at which one reported quantity best matches the positions. */
-class LagSearch {
-  private readonly costs = new Array<number>(LAG_COUNT).fill(0);
-
-  add(mismatchM: (lagS: number) => number): void {
-    for (let i = 0; i < LAG_COUNT; i++) {
-      const sizeM = Math.abs(mismatchM(RECEIVER.minLagS + i * RECEIVER.lagStepS));
-      this.costs[i] += Math.min(sizeM, RECEIVER.maxMismatchM) ** 2;
-    }
-  }
-
-  get lagS(): number {
-    const { costs } = this;
-    const i = clamp(costs.indexOf(Math.min(...costs)), 1, LAG_COUNT - 2);
-    const curvature = costs[i - 1] - 2 * costs[i] + costs[i + 1];
-    const between = curvature > 0 ? (costs[i - 1] - costs[i + 1]) / (2 * curvature) : 0;
-    return RECEIVER.minLagS + (i + clamp(between, -1, 1)) * RECEIVER.lagStepS;
-  }
-}
 
 /** Learns how late and how noisy this receiver is, by comparing its positions with its velocity. */
 export class Receiver {
@@ -60,6 +40,11 @@ export class Receiver {
     }
   }
 
+  /** Takes back the latest position. */
+  removePosition(position: TimedPosition): void {
+    if (position === this.waiting[this.waiting.length - 1]) this.waiting.pop();
+  }
+
   private learnFrom(from: TimedPosition, to: TimedPosition): void {
     const { speed, course } = this.odometry;
     const spanS = to.timeS - from.timeS;
@@ -68,39 +53,34 @@ export class Receiver {
     const middleS = from.timeS + spanS / 2;
     const earlyS = middleS - GAUSS_OFFSET * spanS;
     const lateS = middleS + GAUSS_OFFSET * spanS;
-    const meanOf = (series: Series, lagS: number): number =>
-      (series.valueAt(earlyS + lagS) + series.valueAt(lateS + lagS)) / 2;
+    const meanOf = (series: Series, delayS: number): number =>
+      (series.valueAt(earlyS + delayS) + series.valueAt(lateS + delayS)) / 2;
     const isReported = (series: Series): boolean =>
       series.lastTimeS > to.timeS && series.errorAt(middleS) < RECEIVER.maxMismatchM;
 
     const turning = course.bestBetween(from.timeS, to.timeS);
     const halfTurnRad = (turning.valueAt(lateS) - turning.valueAt(earlyS)) / 2;
     const chordShare = Math.cos(halfTurnRad);
-    const alongM = (lagS: number): number =>
-      chordM - spanS * chordShare * meanOf(speed.reported, lagS);
+    const alongM = (delayS: number): number =>
+      chordM - spanS * chordShare * meanOf(speed.raw, delayS);
     // The faster half of a turn covers more ground, and so pulls the chord its way.
     const speeding = speed.bestBetween(from.timeS, to.timeS);
     const pullRad =
       (halfTurnRad * (speeding.valueAt(lateS) - speeding.valueAt(earlyS)) * spanS) / (2 * chordM);
     const chordRad = Math.atan2(to.eastM - from.eastM, to.northM - from.northM) - pullRad;
-    const acrossM = (lagS: number): number =>
-      chordM * wrapAngle(chordRad - meanOf(course.reported, lagS));
+    const acrossM = (delayS: number): number =>
+      chordM * wrapAngle(chordRad - meanOf(course.raw, delayS));
 
-    if (isReported(speed.reported)) {
-      this.speedLag.add(alongM);
-      speed.lagS = this.speedLag.lagS;
-      this.along.add(
-        alongM(speed.lagS),
-        spanS * speed.reported.errorAt(middleS + speed.lagS) + (chordM * (1 - chordShare)) / 4,
-      );
+    if (isReported(speed.raw)) {
+      const leftM = this.speedLag.add(alongM);
+      speed.lag = this.speedLag.lag;
+      const errorM = spanS * speed.raw.errorAt(middleS + speed.lag.delayS);
+      this.along.add(leftM, errorM + (chordM * (1 - chordShare)) / 4);
     }
-    if (isReported(course.reported)) {
-      this.courseLag.add(acrossM);
-      course.lagS = this.courseLag.lagS;
-      this.across.add(
-        acrossM(course.lagS),
-        chordM * course.reported.errorAt(middleS + course.lagS),
-      );
+    if (isReported(course.raw)) {
+      const leftM = this.courseLag.add(acrossM);
+      course.lag = this.courseLag.lag;
+      this.across.add(leftM, chordM * course.raw.errorAt(middleS + course.lag.delayS));
     }
     if (++this.chordCount >= RECEIVER.settledCount) this.judgeNoise();
   }
@@ -127,7 +107,7 @@ export class Receiver {
     const scatterShare = across.isSettled
       ? (leastM - loggerScatterM) / (phoneLikeScatterM - loggerScatterM)
       : 0;
-    this.driftShare =
-      this.odometry.speed.lagS > RECEIVER.phoneLikeLagS ? 1 : clamp(scatterShare, 0, 1);
+    const { delayS, smoothingS } = this.odometry.speed.lag;
+    this.driftShare = delayS + smoothingS > RECEIVER.phoneLikeLagS ? 1 : clamp(scatterShare, 0, 1);
   }
 }

@@ -52,6 +52,10 @@ export class Series {
     }
   }
 
+  removeLast(): void {
+    for (const column of [this.times, this.values, this.bends]) column.pop();
+  }
+
   /** Cubic between samples. Past the last one, its slope carries on and fades within a second. */
   valueAt(timeS: number): number {
     const { times, values, bends } = this;

@@ -1,7 +1,8 @@
 import { ODOMETRY } from '../tuning';
+import type { Lag } from './LagSearch';
 import { Series } from './Series';
 
-export interface Curve {
+interface Curve {
   valueAt(timeS: number): number;
   errorOver(fromS: number, toS: number): number;
 }
@@ -17,11 +18,13 @@ interface SignalTuning {
  * reports, those reports with motion readings filling in between, or the positions alone.
  */
 export class Signal {
-  /** On the fixes' time stamps, which trail the truth by `lagS`. */
-  readonly reported: Series;
+  /** The reports as they came, on the fixes' time stamps. */
+  readonly raw: Series;
   readonly fromPositions: Series;
-  lagS = 0;
+  lag: Lag = { delayS: 0, smoothingS: 0 };
 
+  /** The reports with the receiver's smoothing undone. */
+  private readonly reported: Series;
   private readonly motionSum = new Series(0, 0);
   /** What the reports add to `motionSum`. Good motion readings leave it nearly straight. */
   private readonly unexplained: Series;
@@ -31,28 +34,34 @@ export class Signal {
   private unexplainedBend = 0;
 
   private readonly plain: Curve = {
-    valueAt: (timeS) => this.reported.valueAt(timeS + this.lagS),
-    errorOver: (fromS, toS) => this.reported.errorOver(fromS + this.lagS, toS + this.lagS),
+    valueAt: (timeS) => this.reported.valueAt(timeS + this.lag.delayS),
+    errorOver: (fromS, toS) =>
+      this.reported.errorOver(fromS + this.lag.delayS, toS + this.lag.delayS),
   };
 
   private readonly aided: Curve = {
-    valueAt: (timeS) => this.unexplained.valueAt(timeS + this.lagS) + this.motionSum.valueAt(timeS),
-    errorOver: (fromS, toS) => this.unexplained.errorOver(fromS + this.lagS, toS + this.lagS),
+    valueAt: (timeS) =>
+      this.unexplained.valueAt(timeS + this.lag.delayS) + this.motionSum.valueAt(timeS),
+    errorOver: (fromS, toS) =>
+      this.unexplained.errorOver(fromS + this.lag.delayS, toS + this.lag.delayS),
   };
 
   constructor(
     private readonly tuning: SignalTuning,
     positionNoise: number,
   ) {
+    this.raw = new Series(tuning.noise, tuning.unseenRate);
     this.reported = new Series(tuning.noise, tuning.unseenRate);
     this.unexplained = new Series(tuning.noise, tuning.unseenRateWithMotion);
     this.fromPositions = new Series(positionNoise, tuning.unseenRate);
   }
 
-  report(timeS: number, value: number): void {
+  report(timeS: number, rawValue: number): void {
+    this.raw.add(timeS, rawValue);
+    const value = rawValue + this.lag.smoothingS * (rawValue - this.raw.valueAt(timeS - 1));
     const weight = Math.min(1, (timeS - this.reported.lastTimeS) / ODOMETRY.motionTrustS);
     this.reported.add(timeS, value);
-    this.unexplained.add(timeS, value - this.motionSum.valueAt(timeS - this.lagS));
+    this.unexplained.add(timeS, value - this.motionSum.valueAt(timeS - this.lag.delayS));
     this.reportedBend += weight * (this.reported.lastBend - this.reportedBend);
     this.unexplainedBend += weight * (this.unexplained.lastBend - this.unexplainedBend);
     this.unexplained.noise = Math.max(

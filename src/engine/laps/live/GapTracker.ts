@@ -1,14 +1,14 @@
-import { clamp, lerp } from '../math/scalar';
-import { aheadOf, alignment, distanceBetween, type Position } from './geometry';
-import type { TimedPosition } from './path/Odometry';
-import { poseOf, type Knot, type Path } from './path/Path';
-import { GAP, LAPS } from './tuning';
-
-/** A stretch of the path. */
-export interface LapSpan {
-  startS: number;
-  endS: number;
-}
+import { clamp, lerp } from '../../math/scalar';
+import {
+  aheadOf,
+  alignment,
+  distanceBetween,
+  type Position,
+  type TimedPosition,
+} from '../geometry';
+import { poseOf, type Knot } from '../path/Knot';
+import type { Path, Span } from '../path/Path';
+import { GAP, LAPS } from '../tuning';
 
 const MIN_ALIGNMENT = Math.cos(LAPS.corridorRad);
 const NEWTON_STEPS = 8;
@@ -57,7 +57,7 @@ export class GapTracker {
   }
 
   /** Measures the gap at the path's newest knot. */
-  update(startS: number, best: LapSpan): void {
+  update(startS: number, best: Span): void {
     const { knots } = this.path;
     const [earlier, before, knot] = knots.slice(-3);
     if (!knot.isSound) return;
@@ -120,7 +120,7 @@ export class GapTracker {
   }
 
   /** Finds the place again after a trip off the course. */
-  private search(knot: Knot, best: LapSpan): number | null {
+  private search(knot: Knot, best: Span): number | null {
     const { path } = this;
     const pose = poseOf(knot);
     let nearest: Knot | null = null;

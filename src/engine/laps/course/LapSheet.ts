@@ -1,9 +1,9 @@
-import type { Candidate } from './course/CourseSearch';
-import type { CountedLap } from './course/LapCounter';
-import { SECTOR_COUNT } from './course/Layout';
-import type { Path } from './path/Path';
-import { LAPS, PATH } from './tuning';
-import type { Lap, LapFlaw } from './types';
+import { hasBadGps } from '../path/hasBadGps';
+import type { Path, Span } from '../path/Path';
+import { LAPS, PATH } from '../tuning';
+import type { Lap } from '../types';
+import type { CountedLap } from './LapCounter';
+import { SECTOR_COUNT } from './Layout';
 
 const toMs = (timeS: number): number => Math.round(timeS * 1000);
 
@@ -13,19 +13,23 @@ function durationsMs(marksS: number[]): number[] {
 
 /** One course's lap list, kept in step with its counter and with revisions of the path. */
 export class LapSheet {
+  /** A new array whenever something in it changes. */
   laps: Lap[] = [];
+  best: (Span & { timeMs: number }) | null = null;
   /** The latest time through each sector. */
   lastSectorMs: (number | null)[] = new Array<null>(SECTOR_COUNT).fill(null);
   /** Laps before this one are final. */
   private firstOpen = 0;
+  private bestPosition: number | null = null;
   private listedS = -Infinity;
 
   constructor(
-    readonly candidate: Candidate,
+    private readonly counted: readonly CountedLap[],
     private readonly path: Path,
+    private readonly firstIndex: number,
   ) {}
 
-  /** The number of the lap in progress. A new course's lap 1 went on finding it. */
+  /** The number of the lap in progress. */
   get currentIndex(): number {
     return this.indexOf(this.laps.length);
   }
@@ -34,14 +38,18 @@ export class LapSheet {
     return this.startOf(this.laps.length);
   }
 
-  /** A lap's start as now known, which can be newer than the list. */
-  startOf(position: number): number {
-    return this.counted[position].crossings[0].timeS;
+  /** The laps that the gap may be measured to. A correction can hand the best back to the second. */
+  get quickestSpans(): Span[] {
+    return this.laps
+      .filter((lap) => lap.valid)
+      .sort((a, b) => a.timeMs - b.timeMs)
+      .slice(0, 2)
+      .map(({ startS, timeMs }) => ({ startS, endS: startS + timeMs / 1000 }));
   }
 
-  /** Returns whether the list changed. */
-  update(isFinal: boolean): boolean {
+  update(isFinal: boolean): void {
     const { counted, path } = this;
+    if (counted.length === 0) return;
     const open = counted.slice(this.firstOpen);
     for (const { crossings } of open) {
       for (const crossing of crossings) {
@@ -51,20 +59,21 @@ export class LapSheet {
     }
     const hasNewLap = counted.length - 1 > this.laps.length;
     const isDue = isFinal || hasNewLap || path.endS - this.listedS >= LAPS.correctionEveryS;
-    const hasChanged = isDue && this.list();
+    if (isDue) this.list();
+    this.noteBest();
     this.noteSectors();
-    return hasChanged;
   }
 
-  private get counted(): readonly CountedLap[] {
-    return this.candidate.counter.laps;
+  /** A lap's start as now known, which can be newer than the list. */
+  private startOf(position: number): number {
+    return this.counted[position].crossings[0].timeS;
   }
 
   private indexOf(position: number): number {
-    return this.counted[position].number + (this.candidate.known ? 1 : 2);
+    return this.counted[position].number + this.firstIndex;
   }
 
-  private list(): boolean {
+  private list(): void {
     const { counted, firstOpen, path } = this;
     this.listedS = path.endS;
     const fresh = counted.slice(firstOpen, -1).map((_, i) => this.timed(firstOpen + i));
@@ -78,22 +87,22 @@ export class LapSheet {
       const listed = this.laps[firstOpen + i];
       return listed?.flaw === lap.flaw && lap.sectorMs.every((ms, n) => ms === listed.sectorMs[n]);
     };
-    if (fresh.every(isListed)) return false;
+    if (fresh.every(isListed)) return;
     const laps = [...this.laps.slice(0, firstOpen), ...fresh];
     let best: Lap | null = null;
     for (const lap of laps) if (lap.valid && (!best || lap.timeMs < best.timeMs)) best = lap;
     this.laps = laps.map((lap) =>
       lap.isBest === (lap === best) ? lap : { ...lap, isBest: lap === best },
     );
-    return true;
+    this.bestPosition = best && laps.indexOf(best);
   }
 
   private timed(position: number): Lap {
     const { crossings, flaw: routeFlaw } = this.counted[position];
     const [startS, endS] = [this.startOf(position), this.startOf(position + 1)];
     // Bad GPS can fake a route but not a stop. A long way round is most often the pit lane.
-    const gpsFlaw = routeFlaw === 'pit_stop' ? null : this.gpsFlaw(startS, endS);
-    const flaw = gpsFlaw ?? (routeFlaw === 'detour' ? 'pit_stop' : routeFlaw);
+    const isBadGps = routeFlaw !== 'pit_stop' && hasBadGps(this.path, startS, endS);
+    const flaw = isBadGps ? 'bad_gps' : routeFlaw === 'detour' ? 'pit_stop' : routeFlaw;
     return {
       index: this.indexOf(position),
       startS: toMs(startS) / 1000,
@@ -105,11 +114,16 @@ export class LapSheet {
     };
   }
 
-  private gpsFlaw(startS: number, endS: number): LapFlaw | null {
-    const { path } = this;
-    const atLineS = Math.max(path.longestGapS(startS, startS), path.longestGapS(endS, endS));
-    const isBad = atLineS > LAPS.maxLineGapS || path.longestGapS(startS, endS) > PATH.blindGapS;
-    return isBad ? 'bad_gps' : null;
+  private noteBest(): void {
+    const position = this.bestPosition;
+    this.best =
+      position === null
+        ? null
+        : {
+            startS: this.startOf(position),
+            endS: this.startOf(position + 1),
+            timeMs: this.laps[position].timeMs,
+          };
   }
 
   private noteSectors(): void {
