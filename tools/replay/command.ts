@@ -5,7 +5,7 @@ import { fileJson, frameJson } from './json';
 import { replayFile } from './replayFile';
 import { fileSlips } from './slip';
 
-export type Output = Pick<Console, 'log' | 'error'>;
+type Output = Pick<Console, 'log' | 'error'>;
 
 const EXIT_BAD_FILE = 1;
 const EXIT_BAD_USAGE = 2;

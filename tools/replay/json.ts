@@ -2,24 +2,10 @@ import type { LiveFrame } from '@/engine/frames';
 import type { DriveResult } from '@/engine/results';
 
 /** Each frame becomes text at once, which keeps hours of them small in memory. */
-export function frameJson({
-  timeS,
-  phase,
-  speedMps,
-  longG,
-  latG,
-  leanDeg,
-  lap,
-}: LiveFrame): string {
-  return JSON.stringify({
-    timeS,
-    phase,
-    speedMps,
-    longG,
-    latG,
-    leanDeg,
-    gapMs: lap?.gapMs ?? null,
-  });
+export function frameJson(frame: LiveFrame): string {
+  const { timeS, phase, speedMps, longG, latG, leanDeg } = frame;
+  const gapMs = frame.lap?.gapMs ?? null;
+  return JSON.stringify({ timeS, phase, speedMps, longG, latG, leanDeg, gapMs });
 }
 
 export function fileJson(drives: DriveResult[], frames: string[] | null): string {

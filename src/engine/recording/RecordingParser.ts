@@ -12,6 +12,8 @@ import { TimeCheck } from './TimeCheck';
 const MOST_LINES_BEFORE_HEADER = 100;
 const LONGEST_LINE = 10_000;
 
+const STARTS_WITH_NUMBER = /^[\s"]*\d/;
+
 const NO_HEADER = `This is not a recording: no line names the columns (${COLUMNS.join(', ')}).`;
 const NOT_TEXT = 'This is not a CSV file. Unzip it if it is an archive, or save it as "CSV UTF-8".';
 
@@ -55,7 +57,12 @@ export class RecordingParser {
     const lastLine = this.line + 1;
     try {
       const readings = this.parseLines(unfinished);
-      if (hasShortRows || !this.hasShortRows) return this.checked(readings);
+      // A line that is cut in or just after its time holds no reading.
+      const isWhole =
+        readings.length > 0
+          ? hasShortRows || !this.hasShortRows
+          : !STARTS_WITH_NUMBER.test(unfinished);
+      if (isWhole) return this.checked(readings);
     } catch (error) {
       if (!(error instanceof RecordingError)) throw error;
     }

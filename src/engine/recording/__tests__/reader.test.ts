@@ -116,8 +116,8 @@ describe('a recording may have', () => {
     expect(batch).toMatchObject({ settings: { mode: 'lap' }, readings: [FIX] });
   });
 
-  test('a last line that is cut off', () => {
-    const { readings, cutOffLine } = parseRecording(`${lines(HEADER, FIX_ROW)}2.5,48.25,-3.1`);
+  test.each(['2.5,48.25,-3.1', '2.', '2.5,,,'])('a last line that is cut off: %s', (stub) => {
+    const { readings, cutOffLine } = parseRecording(lines(HEADER, FIX_ROW) + stub);
     expect({ readings, cutOffLine }).toEqual({ readings: [FIX], cutOffLine: 3 });
   });
 });
