@@ -93,7 +93,7 @@ test('the form checks its fields, keeps them through a failed save, and asks bef
 
   fakeStorage.writeError = null;
   await press('Save vehicle');
-  await press(/Kart · 172.5 kg/);
+  await press(/Kart · 172.5 lb/);
   type('Name', 'Shifter');
   await press('Save vehicle');
   await press(/Shifter/);

@@ -10,7 +10,7 @@ it('applies each setting to the next run, and keeps it through a restart', async
   await launchApp();
   await openSettings();
   await press('km/h', 'radio');
-  await press('m', 'radio');
+  await press('m, kg', 'radio');
   await press('Rollout (1 ft)', 'switch');
   await press('Low', 'radio');
 

@@ -60,6 +60,18 @@ test('acceptance 7: a demo stop from 60 mph shows its distance in feet and keeps
   await expect(page.getByTestId('drive')).toContainText(`${feet} ft`);
 });
 
+test('acceptance 8: with location denied, a card links to settings and nothing records', async ({
+  page,
+  context,
+}) => {
+  await context.clearPermissions();
+  await context.grantPermissions([]);
+  await launch(page);
+  await expect(visibleText(page, 'Location required')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+  await expect(shown(page, 'state')).toHaveText('Not timing');
+});
+
 test('the dot is up for a launch, down for braking, and on the side of each turn', async ({
   page,
 }) => {

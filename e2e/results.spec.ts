@@ -80,8 +80,6 @@ test('acceptance 11: a deleted vehicle’s drives remain with no vehicle, and it
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await tap(page, 'Save vehicle');
   await openTab(page, 'Cockpit');
-  await tap(page, /vehicle/i);
-  await page.getByRole('radio', { name }).click();
   await openRecording(page, recordingOf('drag'));
   const time = await page.getByTestId('slip-headline').innerText();
   expect((await download(page, 'Export recording')).name).toMatch(/^drag-[\d-]+-dad-s-gt\.csv$/);
@@ -152,6 +150,15 @@ test('an opened recording has the replay command’s lap times, also after a rel
   await expect(visibleText(page, `Lap 2 · ${lapTimes[0]}`)).toBeVisible();
   const { bytes } = await download(page, 'Export video');
   expect(new GifReader(bytes).numFrames()).toBeGreaterThan(50);
+});
+
+test('held sideways, the map and the whole curve are in sight together', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await launch(page);
+  await openRecording(page, recordingOf('drag'));
+  await tap(page, 'Analyse');
+  await expect(page.getByTestId('plain-map')).toBeInViewport({ ratio: 1 });
+  await expect(page.getByTestId('speed-chart')).toBeInViewport({ ratio: 1 });
 });
 
 test('a swipe asks before deleting a drive, and doesn’t open it', async ({ page }) => {

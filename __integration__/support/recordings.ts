@@ -23,8 +23,7 @@ export async function addAndChooseVehicle(name) {
   await press('Save vehicle');
   await openTab('Cockpit');
   await press(/vehicle/i);
-  fireEvent.press(screen.getByText(name));
-  await settle();
+  await press(name, 'radio');
 }
 
 export const textOf = (node) =>

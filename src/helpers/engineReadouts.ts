@@ -1,6 +1,6 @@
 import type { EngineValues } from '@/services/obd/state';
 
-import { NO_VALUE } from './formatUnits';
+import { formatSigned, NO_VALUE } from './formatUnits';
 
 export interface EngineReadout {
   key: keyof EngineValues;
@@ -20,8 +20,7 @@ const KPA_PER_PSI = 6.894757;
 const KPA_PER_BAR = 100;
 
 function scale(unit: string, decimals: number, convert = (value: number): number => value): Scale {
-  // The round trip through Number turns "-0.0" into "0.0".
-  return { unit, format: (value) => Number(convert(value).toFixed(decimals)).toFixed(decimals) };
+  return { unit, format: (value) => formatSigned(convert(value), decimals) };
 }
 
 const RPM = scale('rpm', 0);

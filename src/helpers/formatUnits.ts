@@ -11,6 +11,12 @@ export interface Units {
   distance: DistanceUnit;
 }
 
+/** Weights follow the distance unit: pounds with feet, and kilograms with metres. */
+export interface WeightUnit {
+  name: string;
+  kg: number;
+}
+
 export const SPEED_UNIT_NAMES: Record<SpeedUnit, string> = { mph: 'mph', kmh: 'km/h' };
 export const MPS_PER_SPEED_UNIT: Record<SpeedUnit, number> = { mph: MPS_PER_MPH, kmh: MPS_PER_KMH };
 
@@ -18,6 +24,11 @@ const METRES_PER_DISTANCE_UNIT: Record<DistanceUnit, number> = { ft: METRES_PER_
 const LONG_UNITS: Record<DistanceUnit, { name: string; metres: number; fromM: number }> = {
   ft: { name: 'mi', metres: 5280 * METRES_PER_FOOT, fromM: 2000 * METRES_PER_FOOT },
   m: { name: 'km', metres: 1000, fromM: 1000 },
+};
+
+export const WEIGHT_UNITS: Record<DistanceUnit, WeightUnit> = {
+  ft: { name: 'lb', kg: 0.45359237 },
+  m: { name: 'kg', kg: 1 },
 };
 
 /** Stands in for a value that is not known. */
@@ -28,6 +39,16 @@ export const speedIn = (speedMps: number, unit: SpeedUnit): number =>
 
 export const distanceIn = (distanceM: number, unit: DistanceUnit): number =>
   distanceM / METRES_PER_DISTANCE_UNIT[unit];
+
+/** To a tenth, which undoes the conversion of what was typed. */
+export const weightIn = (weightKg: number, unit: WeightUnit): number =>
+  Number((weightKg / unit.kg).toFixed(1));
+
+/** With a true minus sign, and never "−0.0". */
+export function formatSigned(value: number, decimals: number): string {
+  const size = Math.abs(value).toFixed(decimals);
+  return value < 0 && Number(size) > 0 ? `−${size}` : size;
+}
 
 /** "97 km/h" */
 export const formatSpeed = (speedMps: number, unit: SpeedUnit, decimals = 0): string =>

@@ -8,6 +8,7 @@ import { CockpitScreen } from '@/screens/CockpitScreen';
 import { GarageScreen } from '@/screens/GarageScreen';
 import { HistoryScreen } from '@/screens/HistoryScreen';
 import { colors, fonts, sizes, spacing, typography } from '@/theme';
+import { COCKPIT } from '@/theme/cockpitSizes';
 
 import type { TabRoutes } from './routes';
 
@@ -17,8 +18,11 @@ const ICONS = { Cockpit: 'speedometer', History: 'time', Garage: 'car-sport' } a
 
 export function Tabs(): ReactElement {
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const landscape = width > height;
+  // The bar has a fixed height, so its labels grow only as far as the cockpit's controls do.
+  const growth = Math.min(fontScale, COCKPIT.deck.maxFontScale);
+  const { fontSize, lineHeight } = typography.small;
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({
@@ -27,7 +31,12 @@ export function Tabs(): ReactElement {
         tabBarActiveTintColor: colors.accentStrong,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarLabelPosition: landscape ? 'beside-icon' : 'below-icon',
-        tabBarLabelStyle: { ...typography.small, fontFamily: fonts.medium },
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: {
+          fontFamily: fonts.medium,
+          fontSize: fontSize * growth,
+          lineHeight: lineHeight * growth,
+        },
         tabBarStyle: {
           height: (landscape ? sizes.target : sizes.tabBar) + insets.bottom,
           paddingTop: landscape ? 0 : spacing.xs,

@@ -16,8 +16,8 @@ export type StackRoutes = {
   Slip: { driveId: string };
   Analysis: { driveId: string; lapIndex?: number };
   Share: { driveId: string };
-  /** Without an id, the form adds a vehicle. */
-  VehicleEdit: { vehicleId?: string } | undefined;
+  /** Without an id, the form adds a vehicle, which `choose` makes the cockpit's. */
+  VehicleEdit: { vehicleId?: string; choose?: boolean } | undefined;
   Tracks: undefined;
   Settings: undefined;
   Safety: undefined;

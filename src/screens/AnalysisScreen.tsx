@@ -1,4 +1,5 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { QueryView, Screen } from '@/components/ui';
 import { AnalysisContent } from '@/features/analysis/AnalysisContent';
@@ -13,6 +14,11 @@ export function AnalysisScreen({ navigation, route }: StackProps<'Analysis'>): R
   const traceQuery = useDriveTrace(route.params.driveId);
   const [lapIndex, setLapIndex] = useState(route.params.lapIndex);
   const { data } = driveQuery;
+  const scroller = useRef<ScrollView>(null);
+  const showLap = useCallback((index?: number) => {
+    setLapIndex(index);
+    scroller.current?.scrollTo({ y: 0, animated: false });
+  }, []);
 
   // On iOS a drag across the curve would otherwise be a swipe back.
   useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
@@ -22,7 +28,7 @@ export function AnalysisScreen({ navigation, route }: StackProps<'Analysis'>): R
       title="Analysis"
       subtitle={data ? `${vehicleLabel(data)} · ${formatDayAndTime(data.startedAt)}` : undefined}
       onBack={navigation.goBack}
-      scroll={false}
+      scrollRef={scroller}
       testID="analysis"
     >
       <QueryView query={driveQuery} empty={<MissingDrive />}>
@@ -33,7 +39,7 @@ export function AnalysisScreen({ navigation, route }: StackProps<'Analysis'>): R
                 drive={drive}
                 trace={trace}
                 lapIndex={lapIndex}
-                onSelectLap={setLapIndex}
+                onSelectLap={showLap}
               />
             )}
           </QueryView>

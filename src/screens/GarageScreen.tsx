@@ -49,7 +49,7 @@ export function GarageScreen({ navigation }: TabProps<'Garage'>): ReactElement {
         )}
       </QueryView>
       <RowGroup>
-        <Row icon="map-outline" title="Tracks" onPress={() => navigation.navigate('Tracks')} />
+        <Row icon="flag-outline" title="Tracks" onPress={() => navigation.navigate('Tracks')} />
       </RowGroup>
     </Screen>
   );

@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, EmptyView, QueryView, Screen } from '@/components/ui';
 import { HistoryList } from '@/features/history/HistoryList';
 import { useDriveDeletion } from '@/features/history/useDriveDeletion';
 import { formatCount } from '@/helpers/formatWords';
 import { useDriveList } from '@/hooks/useDrives';
+import { spacing } from '@/theme';
 
 export function HistoryScreen(): ReactElement {
   const query = useDriveList();
@@ -30,7 +32,7 @@ export function HistoryScreen(): ReactElement {
         )
       }
     >
-      {deletion.prompt}
+      <View style={styles.gutter}>{deletion.prompt}</View>
       <QueryView
         query={query}
         empty={<EmptyView icon="time-outline" title="No drives yet – arm a run in the cockpit." />}
@@ -40,3 +42,5 @@ export function HistoryScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ gutter: { paddingHorizontal: spacing.gutter } });

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import { Button, FailureNotice, QueryView, Screen, Text } from '@/components/ui';
 import { BenefitsPanel } from '@/features/paywall/BenefitsPanel';
+import { LapDemoButton } from '@/features/paywall/LapDemoButton';
 import { PlanPicker } from '@/features/paywall/PlanPicker';
 import { describeEntitlement, LOCK_REASONS } from '@/features/paywall/proWords';
 import { SimulatedStoreRow } from '@/features/paywall/SimulatedStoreRow';
@@ -48,6 +49,7 @@ export function PaywallScreen({ navigation, route }: StackProps<'Paywall'>): Rea
       <BenefitsPanel
         headline={entitlement.pro ? `You have Pro. ${describeEntitlement(entitlement)}.` : reason}
       />
+      {feature === 'laps' && !entitlement.pro && <LapDemoButton />}
       {canBuy && (
         <QueryView query={offers}>
           {(data) => (

@@ -4,7 +4,9 @@ import { Button, ConfirmDialog, FailureNotice, QueryView, Screen } from '@/compo
 import { useDiscardGuard } from '@/features/garage/useDiscardGuard';
 import { useVehicle } from '@/features/garage/useVehicle';
 import { VehicleForm } from '@/features/garage/VehicleForm';
+import { useChangeSettings, useSetting } from '@/hooks/useSettings';
 import { useDeleteVehicle, useVehicles } from '@/hooks/useVehicles';
+import type { Vehicle } from '@/lib/model';
 import type { StackProps } from '@/navigation/routes';
 
 export function VehicleEditScreen({ navigation, route }: StackProps<'VehicleEdit'>): ReactElement {
@@ -14,6 +16,14 @@ export function VehicleEditScreen({ navigation, route }: StackProps<'VehicleEdit
   const deletion = useDeleteVehicle();
   const [confirming, setConfirming] = useState(false);
   const guard = useDiscardGuard();
+  const hasChosen = useSetting('vehicleId') !== null;
+  const changeSettings = useChangeSettings();
+
+  // Left unchosen, a first vehicle would miss the drives that it was added for.
+  const onSaved = ({ id }: Vehicle): void => {
+    if (!vehicleId && (route.params?.choose || !hasChosen)) changeSettings({ vehicleId: id });
+    guard.leave();
+  };
 
   return (
     <Screen title={vehicleId ? 'Edit vehicle' : 'New vehicle'} onBack={navigation.goBack}>
@@ -22,7 +32,7 @@ export function VehicleEditScreen({ navigation, route }: StackProps<'VehicleEdit
           <VehicleForm
             vehicle={vehicle}
             submitLabel="Save vehicle"
-            onSaved={guard.leave}
+            onSaved={onSaved}
             onDirtyChange={guard.setDirty}
           />
         )}

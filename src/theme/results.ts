@@ -15,6 +15,8 @@ export const MAP = {
   height: 240,
   /** On a short screen the map shrinks, so that the curve stays in sight below it. */
   heightOfWindow: 0.29,
+  besideCurveBelowHeight: 500,
+  heightBesideCurve: 0.44,
   minHeight: 120,
   padding: 20,
   routeWidth: 4,

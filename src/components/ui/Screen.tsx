@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,6 +19,7 @@ interface Props {
   actions?: ReactNode;
   /** False for a page that holds its own list: the children then fill it, with no gutter. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   /** Stays below the content and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -32,6 +33,7 @@ export function Screen({
   inTab,
   actions,
   scroll = true,
+  scrollRef,
   footer,
   children,
   testID,
@@ -62,6 +64,7 @@ export function Screen({
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.column, styles.content]}
           >

@@ -1,5 +1,5 @@
-import { useCallback, useMemo, useRef, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useMemo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Text } from '@/components/ui';
 import { useVehicle } from '@/features/garage/useVehicle';
@@ -34,17 +34,8 @@ export function AnalysisContent({ drive, trace, lapIndex, onSelectLap }: Props):
   const samples = useMemo(() => steadyPositions(drive, trace.samples), [drive, trace]);
   const stretches = useMemo(() => stretchesOf(drive, samples, lap), [drive, samples, lap]);
 
-  const scroller = useRef<ScrollView>(null);
-  const showLap = useCallback(
-    (index: number) => {
-      onSelectLap(index);
-      scroller.current?.scrollTo({ y: 0, animated: false });
-    },
-    [onSelectLap],
-  );
-
   return (
-    <ScrollView ref={scroller} contentContainerStyle={styles.content}>
+    <>
       {lap && (
         <View style={styles.lapBar}>
           <Text variant="heading" role="heading" style={styles.lapTitle}>
@@ -60,11 +51,10 @@ export function AnalysisContent({ drive, trace, lapIndex, onSelectLap }: Props):
       )}
       <EstimateNote />
       <Caveats drive={drive} />
+      <LapsCard drive={drive} selectedIndex={lapIndex} onSelect={onSelectLap} />
       <Card title="Overview">
         <FigureGrid lines={[...overviewLines(drive, units), ...leanLines(drive)]} columns={2} />
       </Card>
-      {trace.route.length > 0 && <ExportVideo drive={drive} stretch={stretches.at(0)} />}
-      <LapsCard drive={drive} selectedIndex={lapIndex} onSelect={showLap} />
       {drive.peaks && trace.samples.length > 0 && (
         <Card title="G-G plot">
           <GripPlot
@@ -74,17 +64,12 @@ export function AnalysisContent({ drive, trace, lapIndex, onSelectLap }: Props):
           />
         </Card>
       )}
-    </ScrollView>
+      {trace.route.length > 0 && <ExportVideo drive={drive} stretch={stretches.at(0)} />}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: {
-    gap: spacing.lg,
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.xl,
-  },
   lapBar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   lapTitle: { flex: 1 },
 });

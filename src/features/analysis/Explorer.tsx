@@ -14,6 +14,7 @@ import type { Quantity } from './chartLayout';
 import { colouredRoute } from './map/colouredRoute';
 import { MapView } from './map/MapView';
 import { SpeedLegend } from './map/SpeedLegend';
+import { useMapRoom } from './map/useMapRoom';
 import { engineLines, forceLines, formatSidedLean } from './sampleWords';
 import { ScrubChart } from './ScrubChart';
 import { indexAt, stretchEnd, type Stretch } from './stretch';
@@ -53,6 +54,7 @@ interface Props {
 export function Explorer({ stretches }: Props): ReactElement {
   const [stretch, bestLap] = stretches;
   const units = useSetting('units');
+  const { isBesideCurve } = useMapRoom();
   const cursor = useCursor(() => shareAtTopSpeed(stretch));
   const route = useMemo(() => colouredRoute(stretch.samples), [stretch]);
   const speed = useMemo<Quantity>(
@@ -85,63 +87,71 @@ export function Explorer({ stretches }: Props): ReactElement {
   ];
 
   return (
-    <Card>
-      <MapView route={route} marker={sample} />
-      <SpeedLegend route={route} unit={units.speed} />
-      <View style={styles.readout}>
-        <Text variant="title" tabular testID="cursor-speed">
-          {speedText}
-        </Text>
-        <Text tone="secondary" tabular testID="cursor-time">
-          {timeText}
-        </Text>
+    <Card style={isBesideCurve && styles.sideBySide}>
+      <View style={[styles.part, isBesideCurve && styles.mapSide]}>
+        <MapView route={route} marker={sample} />
+        <SpeedLegend route={route} unit={units.speed} />
       </View>
-      <ScrubChart
-        label="Speed curve"
-        reading={`${speedText} at ${timeText}`}
-        quantity={speed}
-        height={CHART.height}
-        testID="speed-chart"
-        {...{ stretches, cursor, index }}
-      />
-      {bestSample && (
+      <View style={[styles.part, isBesideCurve && styles.curveSide]}>
         <View style={styles.readout}>
-          <Key colour={colors.accent} text="This lap" />
-          <Key
-            colour={colors.outline}
-            text={`Best lap ${formatSpeed(bestSample.speedMps, units.speed, 1)}`}
-          />
+          <Text variant="title" tabular testID="cursor-speed">
+            {speedText}
+          </Text>
+          <Text tone="secondary" tabular testID="cursor-time">
+            {timeText}
+          </Text>
         </View>
-      )}
-      {has.lean && (
-        <>
+        <ScrubChart
+          label="Speed curve"
+          reading={`${speedText} at ${timeText}`}
+          quantity={speed}
+          height={CHART.height}
+          testID="speed-chart"
+          {...{ stretches, cursor, index }}
+        />
+        {bestSample && (
           <View style={styles.readout}>
-            <Text variant="heading" tabular>
-              {leanText}
-            </Text>
-            <Text tone="secondary">Lean</Text>
+            <Key colour={colors.accent} text="This lap" />
+            <Key
+              colour={colors.outline}
+              text={`Best lap ${formatSpeed(bestSample.speedMps, units.speed, 1)}`}
+            />
           </View>
-          <ScrubChart
-            label="Lean curve"
-            reading={`${leanText} at ${timeText}`}
-            quantity={LEAN}
-            height={CHART.height}
-            testID="lean-chart"
-            {...{ stretches, cursor, index }}
-          />
-        </>
-      )}
-      {lines.length > 0 && (
-        <>
-          <Divider />
-          <FigureGrid lines={lines} columns={2} tabular />
-        </>
-      )}
+        )}
+        {has.lean && (
+          <>
+            <View style={styles.readout}>
+              <Text variant="heading" tabular>
+                {leanText}
+              </Text>
+              <Text tone="secondary">Lean</Text>
+            </View>
+            <ScrubChart
+              label="Lean curve"
+              reading={`${leanText} at ${timeText}`}
+              quantity={LEAN}
+              height={CHART.height}
+              testID="lean-chart"
+              {...{ stretches, cursor, index }}
+            />
+          </>
+        )}
+        {lines.length > 0 && (
+          <>
+            <Divider />
+            <FigureGrid lines={lines} columns={2} tabular />
+          </>
+        )}
+      </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row' },
+  part: { gap: spacing.md },
+  mapSide: { flex: 2 },
+  curveSide: { flex: 3 },
   readout: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -10,7 +10,7 @@ import { sizes, spacing } from '@/theme';
 
 import { DemoTools, SetupTools, StopTool, type SheetName } from './DeckTools';
 import { EntrySpeedSheet } from './EntrySpeedSheet';
-import { ModeChips } from './ModeChips';
+import { ActiveModeChip, ModeChips } from './ModeChips';
 import { MoreSheet } from './MoreSheet';
 import { Tool } from './Tool';
 import type { Arrangement } from './useArrangement';
@@ -57,8 +57,9 @@ export function Deck({ arrangement }: { arrangement: Arrangement }): ReactElemen
     >
       {!slim && <ModeChips perRow={landscape ? 3 : 6} frozen={activity !== null} />}
       <View style={[styles.tools, landscape && styles.wrapped]}>
+        {slim && activity !== 'file' && <ActiveModeChip />}
         {activity === null && <SetupTools onOpen={setSheet} />}
-        {activity === 'demo' && <DemoTools wide={!landscape} />}
+        {activity === 'demo' && <DemoTools wide={!landscape && !slim} />}
         {activity === 'drive' && <StopTool label="Stop" wide={!landscape} />}
         {activity === 'file' && (
           <StopTool label="Cancel" wide={!landscape} onStop={opening.reset} />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { useChosenVehicle } from '@/features/garage/useVehicle';
+import { VEHICLE_ICONS } from '@/features/garage/vehicleTypes';
 import { formatSpeed } from '@/helpers/formatUnits';
 import { useFrameValue, useRecorder, useRecorderStatus } from '@/hooks/useRecorder';
 import { useSetting } from '@/hooks/useSettings';
@@ -20,7 +21,7 @@ export function SetupTools({ onOpen }: { onOpen: (sheet: SheetName) => void }): 
   return (
     <>
       <Tool
-        icon={vehicle?.type === 'motorcycle' ? 'bicycle-outline' : 'car-sport-outline'}
+        icon={VEHICLE_ICONS[vehicle?.type ?? 'car']}
         label={vehicle?.name ?? 'Vehicle'}
         spoken={`Choose vehicle, now ${vehicle?.name ?? 'none'}`}
         onPress={() => onOpen('vehicle')}

@@ -2,12 +2,14 @@ import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { DRIVE_MODES } from '@/engine/options';
+import { DRIVE_MODES, type DriveMode } from '@/engine/options';
 import { MODE_NAMES } from '@/helpers/formatWords';
 import { useOpenPaywall, usePlan } from '@/hooks/usePlan';
-import { useChangeSettings, useSetting } from '@/hooks/useSettings';
+import { useChangeSettings } from '@/hooks/useSettings';
 import { colors, opacities, radii, sizes } from '@/theme';
 import { COCKPIT } from '@/theme/cockpitSizes';
+
+import { useActiveMode } from './useActiveMode';
 
 interface Props {
   perRow: number;
@@ -15,8 +17,33 @@ interface Props {
   frozen: boolean;
 }
 
+function ModeName({ mode, isActive }: { mode: DriveMode; isActive: boolean }): ReactElement {
+  return (
+    <Text
+      variant="detail"
+      medium
+      tone={isActive ? 'accent' : 'primary'}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      maxFontSizeMultiplier={COCKPIT.deck.maxFontScale}
+    >
+      {MODE_NAMES[mode]}
+    </Text>
+  );
+}
+
+/** Stands in for the chips where they have given their room to the gauges. */
+export function ActiveModeChip(): ReactElement {
+  const mode = useActiveMode();
+  return (
+    <View accessible aria-label={`${MODE_NAMES[mode]} mode`} style={[styles.chip, styles.alone]}>
+      <ModeName mode={mode} isActive />
+    </View>
+  );
+}
+
 export function ModeChips({ perRow, frozen }: Props): ReactElement {
-  const activeMode = useSetting('mode');
+  const activeMode = useActiveMode();
   const changeSettings = useChangeSettings();
   const plan = usePlan();
   const openPaywall = useOpenPaywall();
@@ -41,16 +68,7 @@ export function ModeChips({ perRow, frozen }: Props): ReactElement {
               pressed && styles.pressed,
             ]}
           >
-            <Text
-              variant="detail"
-              medium
-              tone={isActive ? 'accent' : 'primary'}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={COCKPIT.deck.maxFontScale}
-            >
-              {MODE_NAMES[mode]}
-            </Text>
+            <ModeName mode={mode} isActive={isActive} />
             {isLocked && (
               <Text variant="small" medium tone="accent" maxFontSizeMultiplier={1}>
                 Pro
@@ -79,6 +97,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   active: { backgroundColor: colors.card, borderColor: colors.accent },
+  alone: { flexGrow: 1, flexBasis: COCKPIT.deck.toolWidth, height: sizes.button },
   frozen: { opacity: opacities.disabled },
   pressed: { opacity: opacities.pressed },
 });

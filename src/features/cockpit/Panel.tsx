@@ -6,6 +6,7 @@ import type { Design } from '@/features/designs/cells';
 import { DesignView } from '@/features/designs/DesignView';
 import { GaugeContext, useGaugeSetup } from '@/features/gauges/GaugeContext';
 import { useIsPro } from '@/hooks/useIsPro';
+import { useRecorderStatus } from '@/hooks/useRecorder';
 import { timesLaps } from '@/lib/model';
 import { radii } from '@/theme';
 import type { CockpitScheme } from '@/theme/cockpitSchemes';
@@ -79,7 +80,8 @@ function Instruments(props: {
 }): ReactElement {
   const { design, metrics, width } = props;
   const { mode, driveStartS } = useGaugeSetup();
-  const showsLaps = useIsPro() && timesLaps(mode) && driveStartS !== null;
+  const isDemo = useRecorderStatus(({ source }) => source === 'demo');
+  const showsLaps = (useIsPro() || isDemo) && timesLaps(mode) && driveStartS !== null;
   const window = useWindowDimensions();
   const [height, setHeight] = useState(window.height / 2);
   return (

@@ -31,7 +31,7 @@ export function VehicleSheet({ onClose }: { onClose: () => void }): ReactElement
         variant="tonal"
         onPress={() => {
           onClose();
-          navigation.navigate('VehicleEdit');
+          navigation.navigate('VehicleEdit', { choose: true });
         }}
       />
     </Sheet>

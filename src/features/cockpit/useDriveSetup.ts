@@ -7,9 +7,11 @@ import { useRecorderStatus } from '@/hooks/useRecorder';
 import { useSetting } from '@/hooks/useSettings';
 import type { VehicleType } from '@/lib/model';
 
+import { useActiveMode } from './useActiveMode';
+
 /** What the gauges need. It changes when a drive starts or ends, never with a frame. */
 export function useDriveSetup(): DriveSetup {
-  const mode = useSetting('mode');
+  const mode = useActiveMode();
   const units = useSetting('units');
   const entrySpeedMps = useSetting('entrySpeedMps');
   const drive = useRecorderStatus((status) => status.drive);

@@ -2,33 +2,35 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { QueryView, Row, RowGroup, Text, type IconName } from '@/components/ui';
+import { QueryView, Row, RowGroup, Text } from '@/components/ui';
 import { ResultRow } from '@/features/slip/ResultRow';
+import { WEIGHT_UNITS, weightIn, type WeightUnit } from '@/helpers/formatUnits';
 import { useSetting } from '@/hooks/useSettings';
 import { useVehicleBests } from '@/hooks/useVehicles';
-import type { Vehicle, VehicleBests, VehicleType } from '@/lib/model';
+import type { Vehicle, VehicleBests } from '@/lib/model';
 import { spacing } from '@/theme';
 
 import { bestLines } from './bestLines';
-import { VEHICLE_TYPE_NAMES } from './vehicleSchema';
+import { VEHICLE_ICONS, VEHICLE_TYPE_NAMES } from './vehicleTypes';
 
-const ICONS: Record<VehicleType, IconName> = {
-  car: 'car-sport-outline',
-  motorcycle: 'bicycle-outline',
-  kart: 'flag-outline',
-};
+function describeVehicle({ type, weightKg, isDemo }: Vehicle, unit: WeightUnit): string {
+  if (isDemo) return 'Holds the demo drives';
+  const weight = weightKg && `${weightIn(weightKg, unit)} ${unit.name}`;
+  return [VEHICLE_TYPE_NAMES[type], weight].filter(Boolean).join(' · ');
+}
 
-const describeVehicle = ({ type, weightKg, isDemo }: Vehicle): string =>
-  isDemo
-    ? 'Holds the demo drives'
-    : [VEHICLE_TYPE_NAMES[type], weightKg && `${weightKg} kg`].filter(Boolean).join(' · ');
+interface BestsProps {
+  bests: VehicleBests;
+  isChosen: boolean;
+}
 
-function Bests({ bests }: { bests: VehicleBests }): ReactElement | ReactElement[] {
+function Bests({ bests, isChosen }: BestsProps): ReactElement | ReactElement[] {
   const lines = bestLines(bests, useSetting('units'));
   if (lines.length === 0) {
     return (
       <Text variant="detail" tone="secondary">
-        No best times yet. Choose it in the cockpit and make a run.
+        No best times yet.{' '}
+        {isChosen ? 'Your next drive goes here.' : 'Choose it in the cockpit and make a run.'}
       </Text>
     );
   }
@@ -38,16 +40,20 @@ function Bests({ bests }: { bests: VehicleBests }): ReactElement | ReactElement[
 export function GarageCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const navigation = useNavigation();
   const query = useVehicleBests(vehicle.id);
+  const { distance } = useSetting('units');
+  const isChosen = useSetting('vehicleId') === vehicle.id;
   return (
     <RowGroup>
       <Row
-        icon={ICONS[vehicle.type]}
+        icon={VEHICLE_ICONS[vehicle.type]}
         title={vehicle.name}
-        subtitle={describeVehicle(vehicle)}
+        subtitle={describeVehicle(vehicle, WEIGHT_UNITS[distance])}
         onPress={() => navigation.navigate('VehicleEdit', { vehicleId: vehicle.id })}
       />
       <View style={styles.bests} testID={`bests-${vehicle.name}`}>
-        <QueryView query={query}>{(bests) => <Bests bests={bests} />}</QueryView>
+        <QueryView query={query}>
+          {(bests) => <Bests bests={bests} isChosen={isChosen} />}
+        </QueryView>
       </View>
     </RowGroup>
   );

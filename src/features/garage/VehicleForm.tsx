@@ -3,10 +3,13 @@ import { useEffect, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 
 import { Button, Card, FailureNotice, FormTextField, Segmented } from '@/components/ui';
+import { WEIGHT_UNITS, weightIn } from '@/helpers/formatUnits';
+import { useSetting } from '@/hooks/useSettings';
 import { useAddVehicle, useEditVehicle } from '@/hooks/useVehicles';
 import { GARAGE_TYPES, type Vehicle } from '@/lib/model';
 
-import { VEHICLE_TYPE_NAMES, vehicleSchema } from './vehicleSchema';
+import { vehicleSchema } from './vehicleSchema';
+import { VEHICLE_TYPE_NAMES } from './vehicleTypes';
 
 const TYPE_CHOICES = GARAGE_TYPES.map((value) => ({ value, label: VEHICLE_TYPE_NAMES[value] }));
 
@@ -19,14 +22,15 @@ interface Props {
 }
 
 export function VehicleForm({ vehicle, submitLabel, onSaved, onDirtyChange }: Props): ReactElement {
+  const unit = WEIGHT_UNITS[useSetting('units').distance];
   const add = useAddVehicle();
   const update = useEditVehicle();
   const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(vehicleSchema),
+    resolver: zodResolver(vehicleSchema(unit)),
     defaultValues: {
       name: vehicle?.name ?? '',
       type: vehicle?.type ?? 'car',
-      weightKg: String(vehicle?.weightKg ?? ''),
+      weightKg: vehicle?.weightKg ? String(weightIn(vehicle.weightKg, unit)) : '',
     },
   });
   const { isDirty } = formState;
@@ -61,7 +65,7 @@ export function VehicleForm({ vehicle, submitLabel, onSaved, onDirtyChange }: Pr
         <FormTextField
           control={control}
           name="weightKg"
-          label="Weight in kg (optional)"
+          label={`Weight in ${unit.name} (optional)`}
           inputMode="decimal"
           onSubmitEditing={() => save()}
         />

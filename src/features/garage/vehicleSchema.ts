@@ -1,12 +1,7 @@
 import { z } from 'zod';
 
-import { GARAGE_TYPES, type VehicleType } from '@/lib/model';
-
-export const VEHICLE_TYPE_NAMES: Record<VehicleType, string> = {
-  car: 'Car',
-  motorcycle: 'Motorcycle',
-  kart: 'Kart',
-};
+import type { WeightUnit } from '@/helpers/formatUnits';
+import { GARAGE_TYPES, type VehicleInput } from '@/lib/model';
 
 const MAX_NAME_CHARACTERS = 40;
 const MIN_WEIGHT_KG = 10;
@@ -23,18 +18,29 @@ export const nameSchema = z
   );
 
 /** Three decimals are refused, since "1,250" could be either of two weights. */
-const weightSchema = z
-  .string()
-  .trim()
-  .regex(/^(\d+([.,]\d{0,2})?)?$/, 'Enter a number such as 1250 or 172.5.')
-  .transform((text) => (text === '' ? null : Number(text.replace(',', '.'))))
-  .refine(
-    (kg) => kg === null || (kg >= MIN_WEIGHT_KG && kg <= MAX_WEIGHT_KG),
-    `Enter a weight from ${MIN_WEIGHT_KG} to ${MAX_WEIGHT_KG} kg.`,
-  );
+function weightKgSchema(unit: WeightUnit): z.ZodType<number | null, string> {
+  const [min, max] = [MIN_WEIGHT_KG, MAX_WEIGHT_KG].map((kg) => Math.round(kg / unit.kg));
+  return z
+    .string()
+    .trim()
+    .regex(/^(\d+([.,]\d{0,2})?)?$/, 'Enter a number such as 1250 or 172.5.')
+    .transform((text) => (text === '' ? null : Number(text.replace(',', '.'))))
+    .pipe(
+      z
+        .number()
+        .refine(
+          (weight) => weight >= min && weight <= max,
+          `Enter a weight from ${min} to ${max} ${unit.name}.`,
+        )
+        .nullable(),
+    )
+    .transform((weight) => weight && weight * unit.kg);
+}
 
-export const vehicleSchema = z.object({
-  name: nameSchema,
-  type: z.enum(GARAGE_TYPES),
-  weightKg: weightSchema,
-});
+interface VehicleFields extends Omit<VehicleInput, 'weightKg'> {
+  /** As typed, in the user's unit. */
+  weightKg: string;
+}
+
+export const vehicleSchema = (unit: WeightUnit): z.ZodType<VehicleInput, VehicleFields> =>
+  z.object({ name: nameSchema, type: z.enum(GARAGE_TYPES), weightKg: weightKgSchema(unit) });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { boxAround, type Point } from '@/helpers/geometry';
+import { GAUGE } from '@/theme/cockpitSizes';
 
 import { GaugeText } from './GaugeText';
 import { lineHeightOf, textWidthEm } from './textFit';
@@ -30,4 +31,11 @@ export function ScaleLabel({ text, centre, size, color, backgroundColor }: Props
   );
 }
 
-const styles = StyleSheet.create({ label: { position: 'absolute', textAlign: 'center' } });
+const styles = StyleSheet.create({
+  label: {
+    position: 'absolute',
+    textAlign: 'center',
+    borderRadius: GAUGE.radius,
+    overflow: 'hidden',
+  },
+});

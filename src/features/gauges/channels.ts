@@ -5,6 +5,7 @@ import { clamp } from '@/engine/math/scalar';
 import type { GScale } from '@/features/gmeter/gScale';
 import {
   formatLean,
+  formatSigned,
   NO_VALUE,
   SPEED_UNIT_NAMES,
   speedIn,
@@ -59,11 +60,7 @@ export function motionNotice({ calibration }: LiveFrame): string | null {
   return calibration === 'calibrating' ? 'Calibrating' : null;
 }
 
-/** Two decimals, with a true minus sign and no "−0.00". */
-function signedG(g: number): string {
-  const size = Math.abs(g).toFixed(2);
-  return g < 0 && Number(size) > 0 ? `−${size}` : size;
-}
+const signedG = (g: number): string => formatSigned(g, 2);
 
 /** Where a value lies on the channel's scale, from 0 to 1. */
 export const shareOf = ({ min, max }: Channel, value: number): number =>

@@ -45,8 +45,9 @@ export function GMeter({ box, look, withNumbers }: Props): ReactElement {
   return (
     <View role="group" aria-label="G-meter" testID="g-meter" style={[styles.placed, box]}>
       <CalibrationRing size={box} meter={meter} />
-      <MeterFace size={box} meter={meter} scale={scale} scheme={scheme} look={look} />
-      {(notice === null || meter.hasWords) && <LivePeaks size={box} meter={meter} />}
+      <MeterFace size={box} meter={meter} scale={scale} scheme={scheme} look={look}>
+        {(notice === null || meter.hasWords) && <LivePeaks size={box} meter={meter} />}
+      </MeterFace>
       {notice === null ? (
         <MeterDot size={box} meter={meter} />
       ) : (

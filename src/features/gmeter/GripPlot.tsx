@@ -47,8 +47,7 @@ function Plot({ samples, peaks, vehicleType, side }: Props & { side: number }): 
   );
   const cloud = useMemo(() => cloudPath(meter, samples), [meter, samples]);
   return (
-    <>
-      <MeterFace size={size} meter={meter} scale={scale} scheme={DAYLIGHT} look="rings" />
+    <MeterFace size={size} meter={meter} scale={scale} scheme={DAYLIGHT} look="rings">
       <Layer size={size}>
         <Path
           d={cloud}
@@ -59,7 +58,7 @@ function Plot({ samples, peaks, vehicleType, side }: Props & { side: number }): 
         />
       </Layer>
       <MeterPeaks size={size} meter={meter} peaks={peaks} scheme={DAYLIGHT} />
-    </>
+    </MeterFace>
   );
 }
 

@@ -54,6 +54,7 @@ export function MeterDot({ size, meter }: { size: Size; meter: MeterGeometry }):
           pieces.map(({ opacity, draw }, age) => (
             <LivePath
               key={age}
+              testID="g-trail"
               draw={draw}
               stroke={scheme.accent}
               strokeOpacity={opacity}

@@ -1,5 +1,5 @@
 import { range } from 'd3-array';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Circle, Path } from 'react-native-svg';
 
 import { Layer } from '@/features/gauges/Layer';
@@ -19,14 +19,15 @@ interface Props {
   scale: GScale;
   scheme: CockpitScheme;
   look: MeterLook;
+  children: ReactNode;
 }
 
 const AXES_DEG = [0, 90, 180, 270];
 /** Launching through a right turn uses the least grip, so the labels there hide the least. */
 const RING_LABELS_DEG = 45;
 
-/** The labelled rings and axes. */
-export function MeterFace({ size, meter, scale, scheme, look }: Props): ReactElement {
+/** The labelled rings and axes. The labels lie over whatever is plotted on them. */
+export function MeterFace({ size, meter, scale, scheme, look, children }: Props): ReactElement {
   const { centre, radius, pxPerG, labelSize } = meter;
   const { maxG, ringStepG } = scale;
   const ringsG = range(Math.round(maxG / ringStepG), 0, -1).map((ring) => ring * ringStepG);
@@ -51,6 +52,7 @@ export function MeterFace({ size, meter, scale, scheme, look }: Props): ReactEle
           strokeWidth={GAUGE.hairline}
         />
       </Layer>
+      {children}
       {ringsG.slice(0, hasRoomForAll ? undefined : 1).map((g, ring) => (
         <ScaleLabel
           key={g}

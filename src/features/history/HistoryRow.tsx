@@ -65,8 +65,8 @@ export const HistoryRow = memo(function HistoryRow(props: Props): ReactElement {
                 </Text>
               )}
             </View>
-            <View style={styles.line}>
-              <Text variant="detail" tone="secondary" numberOfLines={1} style={styles.grow}>
+            <View style={styles.facts}>
+              <Text variant="detail" tone="secondary" numberOfLines={1} style={styles.shrink}>
                 {vehicleLabel(drive)}
               </Text>
               <Text variant="small" tone="secondary" tabular>
@@ -109,6 +109,12 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  grow: { flex: 1 },
+  facts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
   shrink: { flexShrink: 1 },
 });

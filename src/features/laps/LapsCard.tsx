@@ -30,7 +30,7 @@ export function LapsCard({ drive, selectedIndex, onSelect }: Props): ReactElemen
   const track = trackId !== null && trackName !== null ? { id: trackId, name: trackName } : null;
 
   if (!timesLaps(drive.mode)) return null;
-  if (!isPro) {
+  if (!isPro && drive.origin !== 'demo') {
     return (
       <RowGroup>
         <Row icon="flag-outline" title="Lap times" locked onPress={() => openPaywall('laps')} />

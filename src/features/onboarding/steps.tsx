@@ -9,6 +9,7 @@ import { useChangeSettings } from '@/hooks/useSettings';
 import { CircuitDrawing, GForceDrawing } from './drawings';
 import { PermissionPage } from './PermissionPage';
 import { SafetyGuidance } from './SafetyGuidance';
+import { UnitsChoice } from './UnitsChoice';
 import { Welcome } from './Welcome';
 
 interface StepProps {
@@ -77,8 +78,13 @@ function MotionStep({ progress, onDone }: StepProps): ReactElement {
 function VehicleStep({ progress, onDone }: StepProps): ReactElement {
   const changeSettings = useChangeSettings();
   return (
-    <Screen title="Add your vehicle" subtitle={progress}>
+    <Screen
+      title="Add your vehicle"
+      subtitle={progress}
+      footer={<Button variant="plain" label="Skip for now" onPress={onDone} />}
+    >
       <Text tone="secondary">The garage keeps its best times.</Text>
+      <UnitsChoice />
       <VehicleForm
         submitLabel="Add vehicle"
         onSaved={({ id }) => {
@@ -86,7 +92,6 @@ function VehicleStep({ progress, onDone }: StepProps): ReactElement {
           onDone();
         }}
       />
-      <Button variant="plain" label="Skip for now" onPress={onDone} />
     </Screen>
   );
 }

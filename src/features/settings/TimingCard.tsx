@@ -6,6 +6,8 @@ import type { Sensitivity } from '@/engine/options';
 import { useChangeSettings, useSetting } from '@/hooks/useSettings';
 import { spacing } from '@/theme';
 
+import { MotionRow } from './MotionRow';
+
 const SENSITIVITY_CHOICES: Choice<Sensitivity>[] = [
   { value: 'low', label: 'Low' },
   { value: 'normal', label: 'Normal' },
@@ -22,12 +24,7 @@ export function TimingCard(): ReactElement {
         value={useSetting('rollout')}
         onChange={(rollout) => changeSettings({ rollout })}
       />
-      <SwitchRow
-        title="Use motion sensors"
-        subtitle="Turn off if the phone isn’t in a firm holder. It then times by GPS alone."
-        value={useSetting('motionAllowed')}
-        onChange={(motionAllowed) => changeSettings({ motionAllowed })}
-      />
+      <MotionRow />
       <View style={styles.padded}>
         <Segmented
           label="Auto-detect sensitivity"

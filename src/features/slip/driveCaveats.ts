@@ -6,9 +6,8 @@ import {
 import type { Drive } from '@/lib/model';
 import type { Status } from '@/theme';
 
-type Conditions = Pick<Drive, 'invalidReason' | 'slopeWarning' | 'slopePct' | 'motionUse'> & {
-  recovered?: boolean;
-};
+type Conditions = Pick<Drive, 'invalidReason' | 'slopeWarning' | 'slopePct' | 'motionUse'> &
+  Partial<Pick<Drive, 'recovered' | 'cutOffLine'>>;
 
 interface Caveat {
   status: Status;
@@ -17,13 +16,17 @@ interface Caveat {
 
 /** What a reader should know before trusting a drive's numbers, the gravest first. */
 export function driveCaveats(drive: Conditions): Caveat[] {
-  const { invalidReason, slopeWarning, slopePct, motionUse, recovered } = drive;
+  const { invalidReason, slopeWarning, slopePct, motionUse, recovered, cutOffLine } = drive;
   const caveats: Caveat[] = [];
   if (invalidReason) {
     caveats.push({ status: 'bad', message: `Inaccurate: ${INVALID_REASON_TEXTS[invalidReason]}` });
   }
   if (slopeWarning && slopePct !== null) {
     caveats.push({ status: 'caution', message: formatSlopeWarning(slopePct) });
+  }
+  if (cutOffLine) {
+    const message = `The file ends in the middle of line ${cutOffLine}. Everything before it was timed.`;
+    caveats.push({ status: 'caution', message });
   }
   if (motionUse !== 'full') {
     caveats.push({ status: 'neutral', message: MISSING_MOTION_TEXTS[motionUse] });

@@ -1,22 +1,17 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui';
-import { clamp } from '@/engine/math/scalar';
 import { colors, radii, spacing } from '@/theme';
-import { MAP } from '@/theme/results';
 
 import type { MapProps } from './MapProps';
 import { PlainMap } from './PlainMap';
 import { hasPlatformMap, PlatformMap } from './PlatformMap';
+import { useMapRoom } from './useMapRoom';
 
 /** The platform's map where there is one and its tiles load, and otherwise the plain route. */
 export function MapView(props: MapProps): ReactElement {
-  const height = clamp(
-    useWindowDimensions().height * MAP.heightOfWindow,
-    MAP.minHeight,
-    MAP.height,
-  );
+  const { height } = useMapRoom();
   const available = hasPlatformMap();
   const [plain, setPlain] = useState(!available);
   const fallBack = useCallback(() => setPlain(true), []);
