@@ -20,6 +20,7 @@ export class GpsTracker {
   private accelMps2 = 0;
   private turnRateRadS = 0;
   private doubted = false;
+  private staleShare = 0;
   private movedOffS = 0;
   /** Running sums of a regression: the positions' speed leads the reported by lag × acceleration. */
   private lagEvidence = GPS_TRACKER.typicalLagS * GPS_TRACKER.lagPriorWeight;
@@ -55,6 +56,8 @@ export class GpsTracker {
     else if (isSpanDue && chordSpeedMps > 0) courseRad = Math.atan2(eastM, northM);
     this.latest = { fix, speedMps, courseRad };
     const isStale = speedMps > 1 && speedMps === latest.speedMps;
+    if (speedMps > 1)
+      this.staleShare += GPS_TRACKER.staleGain * (Number(isStale) - this.staleShare);
     if (isStale && fix.timeS - this.speedTimeS < GPS_TRACKER.longestRepeatS) return;
     this.speedTimeS = fix.timeS;
     if (isSpanDue) this.measureRates(base, this.latest, chordM / spanS);
@@ -110,11 +113,17 @@ export class GpsTracker {
         ? 0
         : wrapAngle(to.courseRad - from.courseRad);
     const { hardestAccelMps2, lagMemory } = GPS_TRACKER;
-    this.accelMps2 = clamp(
+    const seenMps2 = clamp(
       (to.speedMps - from.speedMps) / spanS,
       -hardestAccelMps2,
       hardestAccelMps2,
     );
+    // A receiver that repeats its speeds also scatters them, so only a large change is believed at once.
+    const scatterMps2 =
+      this.staleShare > GPS_TRACKER.roughStaleShare ? GPS_TRACKER.roughScatterMps2 : 0;
+    const changeMps2 = seenMps2 - this.accelMps2;
+    const realSquare = changeMps2 ** 2 + GPS_TRACKER.usualChangeMps2 ** 2;
+    this.accelMps2 += (changeMps2 * realSquare) / (realSquare + scatterMps2 ** 2);
     this.turnRateRadS = turnRad / spanS;
     this.base = to;
     const leadMps = chordSpeedMps * (1 + turnRad ** 2 / 24) - (from.speedMps + to.speedMps) / 2;

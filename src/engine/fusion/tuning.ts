@@ -27,6 +27,12 @@ export const GPS_TRACKER = {
   trendS: 1.5,
   longestCoastS: 3,
   hardestAccelMps2: 18,
+  /** A receiver is rough while more than this share of its recent speeds are repeats. */
+  roughStaleShare: 0.05,
+  staleGain: 0.1,
+  /** Between two rates: how far a rough receiver's scatter moves them, and how far driving does. */
+  roughScatterMps2: 3,
+  usualChangeMps2: 1,
 };
 
 export const PEAKS = {
@@ -102,6 +108,14 @@ export const NAVIGATOR = {
   covarianceEveryS: 0.18,
 };
 
+export const TILTING = {
+  restRadPerRootS: 0.003,
+  roadRadPerRootM: 0.006,
+  turnShare: 0.15,
+  memoryS: 0.5,
+  realSigmas: 3,
+};
+
 export const GPS_AIDING = {
   /** Fixes closer together than this are averaged. */
   speedPoolS: 0.18,
@@ -139,6 +153,9 @@ export const GPS_AIDING = {
   planeReachM: 2000,
   /** Disagreeing with GPS by this much, for this long, ends the filter. */
   lostMps: 3,
+  roughLostMps: 1.5,
+  rejoinSigmaMps: 1.5,
+  unsureSigmas: 3,
   lostS: 1.9,
   lostFixes: 3,
   lostWhileStillMps: 1.1,
@@ -155,11 +172,13 @@ export const STANDSTILL = {
   slowingS: 3.5,
   lostShare: 0.6,
   /** How many of its own errors the filter's speed may be from zero at a stop. */
-  speedSigmas: 3,
+  reportedSigmas: 2,
+  slowedSigmas: 1.5,
   pushMps2: 0.15,
   turnRateRadS: 0.04,
   /** GPS has caught up with a stop after this long, and then overrules the filter's speed. */
   reportedS: 4.2,
+  contradictedS: 7,
   leaveMps: 0.08,
   speedSigmaMps: 0.015,
   /** The last frame with less push than this is taken as the start of movement. */

@@ -1,11 +1,18 @@
 import type { MotionStep } from '../../input/MotionAverager';
-import { dot, levelLength, plusScaled, scaled, unit, type Vector } from '../../math/vector';
+import { dot, levelLength, minus, plusScaled, scaled, unit, type Vector } from '../../math/vector';
 import type { DriveMode } from '../../options';
 import type { Fix } from '../../readings';
 import { GRAVITY_MPS2, RAD_PER_DEG } from '../../units';
 import type { Estimate } from '../estimate';
 import type { MotionWindow } from '../MotionWindow';
-import { CALIBRATION, G_METER, GPS_AIDING, GPS_QUALITY, STILL_SPEED_MPS } from '../tuning';
+import {
+  ALIGNMENT,
+  CALIBRATION,
+  G_METER,
+  GPS_AIDING,
+  GPS_QUALITY,
+  STILL_SPEED_MPS,
+} from '../tuning';
 import type { Compass } from './Compass';
 import { FixPool } from './FixPool';
 import { GSmoother } from './GSmoother';
@@ -37,6 +44,7 @@ export class InertialFilter {
   private reportedMps: number | null = null;
   private reportedStillSinceS: number | null = null;
   private disagreement: { sinceS: number; fixes: number } | null = null;
+  private rejoinedS: number;
   private disagreesWithGps = false;
 
   /** A filter that starts with a compass starts on the move. */
@@ -47,6 +55,7 @@ export class InertialFilter {
     private readonly motion: MotionWindow,
   ) {
     this.startS = this.lastFixS = start.timeS;
+    this.rejoinedS = compass ? start.timeS : -Infinity;
     this.navigator = new Navigator(start);
     this.speeds = new SpeedAiding(this.navigator, receiver);
     this.positions = new PositionAiding(this.navigator, receiver);
@@ -78,7 +87,7 @@ export class InertialFilter {
 
   addMotion(step: MotionStep, mode: DriveMode): void {
     const { navigator } = this;
-    const tookSnapshot = navigator.advance(step, this.motion);
+    const tookSnapshot = navigator.advance(step, this.motion, mode === 'bike');
     const stillForS =
       this.lastFixS - Math.max(this.reportedStillSinceS ?? Infinity, this.standstill.movedOffS);
     this.standstill.update(this.motion, tookSnapshot, {
@@ -109,7 +118,7 @@ export class InertialFilter {
     // A repeat starts no disagreement, but it does keep one up, as a steady speed would.
     const isStale = !reportsStill && fix.speedMps === this.reportedMps && !this.disagreement;
     this.reportedMps = fix.speedMps;
-    const missMps = still ? fix.speedMps : speeds.addSpeed(fix);
+    const missMps = still ? fix.speedMps : speeds.addSpeed(fix, this.mount.ahead);
     navigator.settle();
     const place = this.places.add(fix);
     if (place) this.addPlace(place);
@@ -184,7 +193,7 @@ export class InertialFilter {
       sinceS !== null && sinceS > this.startS && timeS - sinceS < GPS_AIDING.longestLagS;
     const limitMps =
       sinceS === null
-        ? GPS_AIDING.lostMps + 2 * Math.sqrt(this.receiver.speed.variance)
+        ? GPS_AIDING.lostMps + (this.receiver.isRough ? GPS_AIDING.roughLostMps : 0)
         : GPS_AIDING.lostWhileStillMps;
     if (missMps < limitMps || isCatchingUp) {
       this.disagreement = null;
@@ -193,8 +202,30 @@ export class InertialFilter {
     this.disagreement ??= { sinceS: timeS, fixes: 0 };
     this.disagreement.fixes += 1;
     const patienceS = sinceS === null ? GPS_AIDING.lostS : GPS_AIDING.lostWhileStillS;
-    this.disagreesWithGps =
-      this.disagreement.fixes >= GPS_AIDING.lostFixes &&
-      timeS - this.disagreement.sinceS > patienceS;
+    if (
+      this.disagreement.fixes < GPS_AIDING.lostFixes ||
+      timeS - this.disagreement.sinceS <= patienceS
+    )
+      return;
+    this.disagreesWithGps = !this.tryToRejoin(timeS);
+  }
+
+  /** The first time, takes GPS's word for the speed and keeps all else that has been learned. */
+  private tryToRejoin(timeS: number): boolean {
+    const { ahead } = this.mount;
+    const isRepeat = timeS - this.rejoinedS < ALIGNMENT.provenS;
+    if (isRepeat || !ahead || this.reportedMps === null) return false;
+    this.rejoinedS = timeS;
+    this.disagreement = null;
+    this.standstill.sinceS = null;
+    const { navigator } = this;
+    const gainedMps = dot(
+      minus(navigator.velocityMps, navigator.history.at(timeS - this.speeds.lagS)),
+      ahead,
+    );
+    const velocityMps = scaled(ahead, this.reportedMps + gainedMps);
+    navigator.restartAt(velocityMps, GPS_AIDING.rejoinSigmaMps, ALIGNMENT.tiltSigmaRad);
+    this.receiver.forgetNoise();
+    return true;
   }
 }

@@ -1,7 +1,16 @@
 import type { MotionStep } from '../../input/MotionAverager';
 import { afterTurn, toLevel, toPhone, type Attitude } from '../../math/attitude';
 import { Covariance, weighted, type Weights } from '../../math/Covariance';
-import { dot, minus, plus, plusScaled, scaled, ZERO, type Vector } from '../../math/vector';
+import {
+  dot,
+  levelLength,
+  minus,
+  plus,
+  plusScaled,
+  scaled,
+  ZERO,
+  type Vector,
+} from '../../math/vector';
 import { GRAVITY_MPS2 } from '../../units';
 import type { MotionWindow } from '../MotionWindow';
 import { NAVIGATOR } from '../tuning';
@@ -15,6 +24,7 @@ import {
   TURN_ERROR,
   VELOCITY,
 } from './states';
+import { TiltGauge } from './TiltGauge';
 import { VelocityHistory } from './VelocityHistory';
 
 export interface NavigatorStart {
@@ -39,6 +49,8 @@ const NOTHING_OWED = {
   speedVariance: 0,
   climbVariance: 0,
   tiltVariance: 0,
+  yawVariance: 0,
+  trustedS: 0,
 };
 
 /**
@@ -61,6 +73,7 @@ export class Navigator {
   /** The sum of all corrections so far, from which the lags and the mount read their own. */
   readonly corrections = new Float64Array(STATE_COUNT);
   private readonly errors = new Float64Array(STATE_COUNT);
+  private readonly tiltGauge = new TiltGauge();
   private accelBiasMps2: Vector;
   /** What the covariance has yet to catch up with. */
   private owed = { ...NOTHING_OWED };
@@ -89,10 +102,23 @@ export class Navigator {
   }
 
   /** True when it took a snapshot of the velocity. */
-  advance(step: MotionStep, noise: MotionWindow): boolean {
+  advance(step: MotionStep, noise: MotionWindow, mayLean: boolean): boolean {
     const spanS = step.timeS - this.timeS;
-    const rateRadS = minus(step.turnRateRadS, this.gyroBiasRadS);
-    const yawRad = dot(rateRadS, this.attitude[2]) * spanS;
+    const up = this.attitude[2];
+    const readRadS = minus(step.turnRateRadS, this.gyroBiasRadS);
+    const yawRateRadS = dot(readRadS, up);
+    const yawRad = yawRateRadS * spanS;
+    const tiltRateRadS = plusScaled(readRadS, up, -yawRateRadS);
+    const trust = mayLean
+      ? 1
+      : this.tiltGauge.trust(
+          tiltRateRadS,
+          yawRateRadS,
+          levelLength(this.velocityMps),
+          noise.turnRateVariance,
+          spanS,
+        );
+    const rateRadS = plusScaled(readRadS, tiltRateRadS, trust - 1);
     const turnRad = plusScaled(
       scaled(rateRadS, spanS),
       threeFrom(this.corrections, TURN_ERROR),
@@ -120,9 +146,10 @@ export class Navigator {
     owed.gainMps = plus(owed.gainMps, gainMps);
     owed.speedVariance += (noise.levelVariance + stepVariance) * spanS ** 2 + scaleVariance;
     owed.climbVariance += noise.verticalVariance * spanS ** 2 + scaleVariance;
-    owed.tiltVariance +=
-      noise.turnRateVariance * spanS ** 2 +
-      (NAVIGATOR.turnErrorShare ** 2 * dot(turnRad, turnRad)) / spanS;
+    const turnVariance = (NAVIGATOR.turnErrorShare ** 2 * dot(turnRad, turnRad)) / spanS;
+    owed.trustedS += trust * spanS;
+    owed.tiltVariance += trust * noise.turnRateVariance * spanS ** 2 + turnVariance;
+    owed.yawVariance += noise.turnRateVariance * spanS ** 2 + turnVariance;
     if (owed.spanS >= NAVIGATOR.covarianceEveryS) this.catchUp();
     if (this.timeS - this.history.snapshotS() < NAVIGATOR.snapshotEveryS - 0.02) return false;
     this.takeSnapshot();
@@ -161,6 +188,20 @@ export class Navigator {
     errors.fill(0);
   }
 
+  /** Shifts the velocity, past and present, to this one, and doubts it and the tilt. */
+  restartAt(velocityMps: Vector, sigmaMps: number, tiltSigmaRad: number): void {
+    for (const axis of [0, 1]) {
+      const shift = new Float64Array(STATE_COUNT);
+      for (const state of [VELOCITY, ...this.history.snapshots.map((knot) => knot.state)]) {
+        shift[state + axis] = 1;
+        this.errors[state + axis] += velocityMps[axis] - this.velocityMps[axis];
+      }
+      this.covariance.addOuter(shift, sigmaMps ** 2);
+      this.covariance.addVariance(TILT + axis, tiltSigmaRad ** 2);
+    }
+    this.settle();
+  }
+
   /** A force read by the phone, as the vehicle's acceleration in the level frame. */
   accelerationOf(forceMps2: Vector): Vector {
     const [x, y, up] = toLevel(this.attitude, minus(forceMps2, this.accelBiasMps2));
@@ -179,7 +220,16 @@ export class Navigator {
 
   private catchUp(): void {
     const { covariance, attitude } = this;
-    const { spanS, gainMps, yawRad, speedVariance, climbVariance, tiltVariance } = this.owed;
+    const {
+      spanS,
+      trustedS,
+      gainMps,
+      yawRad,
+      speedVariance,
+      climbVariance,
+      tiltVariance,
+      yawVariance,
+    } = this.owed;
     if (spanS === 0) return;
     this.owed = { ...NOTHING_OWED };
     const impulse = [gainMps[0], gainMps[1], gainMps[2] + GRAVITY_MPS2 * spanS];
@@ -194,10 +244,10 @@ export class Navigator {
     }
     for (let axis = 0; axis < 3; axis++) {
       covariance.accumulate(TILT + axis, [
-        ...inPhoneAxes(GYRO_BIAS, attitude[axis], -spanS),
+        ...inPhoneAxes(GYRO_BIAS, attitude[axis], axis < 2 ? -trustedS : -spanS),
         ...inPhoneAxes(TURN_ERROR, attitude[axis], -yawRad),
       ]);
-      covariance.addVariance(TILT + axis, tiltVariance);
+      covariance.addVariance(TILT + axis, axis < 2 ? tiltVariance : yawVariance);
       covariance.addVariance(GYRO_BIAS + axis, NAVIGATOR.gyroBiasWalk ** 2 * spanS);
       covariance.addVariance(ACCEL_BIAS + axis, NAVIGATOR.accelBiasWalk ** 2 * spanS);
     }

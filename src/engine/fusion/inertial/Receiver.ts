@@ -20,5 +20,6 @@ export class Receiver {
   /** A filter that lost track will have blamed GPS for its own errors. */
   forgetNoise(): void {
     [this.speed, this.sideways, this.position, this.drift].forEach((level) => level.forget());
+    if (this.isRough) this.speed.variance = GPS_AIDING.roughSpeedMps ** 2;
   }
 }

@@ -1,13 +1,21 @@
 import { clamp, lerp, wrapAngle } from '../../math/scalar';
 import { mean, steps } from '../../math/series';
-import { levelLength, meanVector, minus, plusScaled, unit } from '../../math/vector';
+import {
+  dot,
+  type Vector,
+  levelLength,
+  meanVector,
+  minus,
+  plusScaled,
+  unit,
+} from '../../math/vector';
 import type { Fix } from '../../readings';
 import { RAD_PER_DEG } from '../../units';
 import { GPS_AIDING, NAVIGATOR } from '../tuning';
 import type { Compass } from './Compass';
 import type { Navigator } from './Navigator';
 import type { Receiver } from './Receiver';
-import { SMOOTHING, SPEED_LAG } from './states';
+import { SMOOTHING, SPEED_LAG, VELOCITY } from './states';
 
 /** Slopes are taken over at least this much time each way, or they would be vibration. */
 const SLOPE_REACH_S = 0.2;
@@ -43,14 +51,18 @@ export class SpeedAiding {
   }
 
   /** Returns how far the speed was from the filter's, or null if it said nothing new. */
-  addSpeed(fix: Fix): number | null {
+  addSpeed(fix: Fix, ahead: Vector | null): number | null {
     const { navigator, receiver, last } = this;
     const { timeS, speedMps } = fix;
     this.last = fix;
     if (speedMps === null || timeS - this.lagS < navigator.history.oldestS) return null;
     const spanS = timeS - (last?.timeS ?? timeS);
     navigator.covariance.addVariance(SPEED_LAG, NAVIGATOR.lagWalk ** 2 * spanS);
-    const delayedAt = (lagS: number): number => levelLength(navigator.history.at(timeS - lagS));
+    const axis = this.slowAxis(navigator.history.at(timeS - this.lagS), ahead);
+    const delayedAt = (lagS: number): number => {
+      const velocity = navigator.history.at(timeS - lagS);
+      return axis ? dot(velocity, axis) : levelLength(velocity);
+    };
     const filteredAt = (lagS: number): number =>
       mean(FILTER_TAPS.map((tap) => delayedAt(tap * lagS)));
     const { smoothingShare } = this;
@@ -66,7 +78,7 @@ export class SpeedAiding {
     const [delayedMps, filteredMps] = [delayedAt(lagS), filteredAt(lagS)];
     const expectedMps = lerp(delayedMps, filteredMps, smoothingShare);
     const missMps = speedMps - expectedMps;
-    const [x, y] = unit(navigator.history.at(trueAtS));
+    const [x, y] = axis ?? unit(navigator.history.at(trueAtS));
     const weights = navigator.history.weightsAt(trueAtS, x, y);
     if (speedMps < GPS_AIDING.slowestSpeedMps) {
       // Just after a launch, a zero says only that the speed is late, or stale as well.
@@ -119,6 +131,14 @@ export class SpeedAiding {
       navigator.observe(weights, rightMps, variance, GPS_AIDING.outlierSigmas),
     );
     return rightMps;
+  }
+
+  /** When the velocity is too small to be sure of its direction, the vehicle is going forward. */
+  private slowAxis(velocity: Vector, ahead: Vector | null): Vector | null {
+    const { covariance } = this.navigator;
+    const sigmaMps = Math.sqrt(covariance.variance(VELOCITY) + covariance.variance(VELOCITY + 1));
+    const isUnsure = levelLength(velocity) < GPS_AIDING.unsureSigmas * sigmaMps;
+    return ahead && isUnsure ? unit([ahead[0], ahead[1], 0]) : null;
   }
 
   /**

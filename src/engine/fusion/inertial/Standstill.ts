@@ -53,7 +53,7 @@ export class Standstill {
 
   private lookForStop(motion: MotionWindow, speedMps: number, report: GpsReport): void {
     const { navigator } = this;
-    if (report.stillForS > STANDSTILL.reportedS) {
+    if (report.stillForS > STANDSTILL.contradictedS) {
       const steady = motion.steadyOver(STANDSTILL.reportedS);
       const pushMps2 = steady ? levelLength(navigator.accelerationOf(steady.forceMps2)) : 0;
       this.isContradicted =
@@ -77,10 +77,10 @@ export class Standstill {
         navigator.varianceOf([[TILT, -GRAVITY_MPS2], ...inPhoneAxes(ACCEL_BIAS, attitude[1], -1)]) +
         motion.levelVariance / 5,
     );
-    const mayHaveStopped = this.mayHaveStopped(speedMps, report);
+    const allowedMps = STILL_SPEED_MPS + this.allowedSigmas(speedMps, report) * speedSigmaMps;
     const turnRateRadS = length(minus(steady.turnRateRadS, navigator.gyroBiasRadS));
     if (
-      speedMps > STILL_SPEED_MPS + (mayHaveStopped ? STANDSTILL.speedSigmas * speedSigmaMps : 0) ||
+      speedMps > allowedMps ||
       levelLength(navigator.accelerationOf(steady.forceMps2)) >
         STANDSTILL.pushMps2 + 2.5 * pushSigmaMps2 ||
       turnRateRadS > STANDSTILL.turnRateRadS + motion.turnRateVariance ** 0.5
@@ -97,18 +97,22 @@ export class Standstill {
     navigator.settle();
   }
 
-  /** A steady creep feels like a standstill, so the vehicle must have slowed, or GPS must say so. */
-  private mayHaveStopped(speedMps: number, report: GpsReport): boolean {
+  /**
+   * How many of its own errors the speed may be from zero at a stop. A steady creep feels like a
+   * standstill, so GPS must say that it is one, or at least the vehicle must have slowed.
+   */
+  private allowedSigmas(speedMps: number, report: GpsReport): number {
     const { history, timeS } = this.navigator;
     const earlier = steps(timeS - STANDSTILL.slowingS, timeS, STANDSTILL.steadyS).map((pastS) =>
       history.at(pastS),
     );
-    const fastest = cheapest(earlier, (velocity) => -levelLength(velocity));
-    const lostMps = dot(minus(fastest, history.at(timeS)), unit(fastest));
-    if (lostMps > Math.max(STILL_SPEED_MPS, STANDSTILL.lostShare * report.speedMps)) return true;
     // Just after moving off, GPS is late in saying so.
     const hasGained = speedMps - levelLength(earlier[0]) > STILL_SPEED_MPS;
-    return report.stillForS >= (hasGained ? STANDSTILL.slowingS : 0);
+    if (report.stillForS >= (hasGained ? STANDSTILL.slowingS : 0)) return STANDSTILL.reportedSigmas;
+    const fastest = cheapest(earlier, (velocity) => -levelLength(velocity));
+    const lostMps = dot(minus(fastest, history.at(timeS)), unit(fastest));
+    const hasSlowed = lostMps > Math.max(STILL_SPEED_MPS, STANDSTILL.lostShare * report.speedMps);
+    return hasSlowed ? STANDSTILL.slowedSigmas : 0;
   }
 
   private hold(motion: MotionWindow): void {
