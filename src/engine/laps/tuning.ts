@@ -62,6 +62,8 @@ export const RECEIVER = {
   lagStepS: 0.1,
   /** The evidence, in m², that it takes to half believe that the receiver smooths its reports. */
   smoothingDoubt: 10,
+  /** Less smoothing is no different from a delay, and fitting it only follows the errors of hairpins. */
+  leastSmoothingS: 0.15,
   /** A mismatch beyond this is a fault and says no more about the lag. */
   maxMismatchM: 6,
   /** Below this the direction between two fixes is mostly noise. */
@@ -185,7 +187,7 @@ export const LAPS = {
   /** A jump that would move a crossing by less is let pass. */
   maxJumpS: 0.1,
   /** A jump this long in time, and this straight along the road, is the clock's. */
-  clockJumpS: 0.4,
+  clockJumpS: 0.7,
   clockJumpRad: 20 * RAD_PER_DEG,
   /** Two missed fixes at the line cost hundredths, and three can cost tenths. */
   maxLineGapS: 3.5,

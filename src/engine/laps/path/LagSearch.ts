@@ -39,12 +39,15 @@ export class LagSearch {
       sum.product += weight * hereM * changeM;
       sum.changeSquared += weight * changeM * changeM;
     });
-    this.lag = this.bestLag();
+    const smoothed = this.bestLag(maxLagS);
+    this.lag = smoothed.smoothingS > RECEIVER.leastSmoothingS ? smoothed : this.bestLag(0);
     return leftM(this.lag);
   }
 
-  private bestLag(): Lag {
-    const smoothingsS = this.sums.map((sum) => clamp(sum.product / sum.changeSquared, 0, maxLagS));
+  private bestLag(mostSmoothingS: number): Lag {
+    const smoothingsS = this.sums.map((sum) =>
+      clamp(sum.product / sum.changeSquared, 0, mostSmoothingS),
+    );
     const costs = this.sums.map(
       (sum, i) =>
         sum.mismatchSquared -
