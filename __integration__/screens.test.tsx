@@ -18,6 +18,7 @@ async function addVehicle(name) {
 test('a free user watches the lap demo to its lap list, and Lap stays locked', async () => {
   await launchApp();
   await press('Lap, Pro', 'radio');
+  expect(screen.getByText(/^Then .+ a year$/)).toBeVisible();
   await press('Watch a lap demo');
   expect(screen.getByRole('radio', { name: 'Lap, Pro' })).toBeChecked();
   await press('Speed up demo');

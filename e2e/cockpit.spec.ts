@@ -60,7 +60,7 @@ test('acceptance 7: a demo stop from 60 mph shows its distance in feet and keeps
   await expect(page.getByTestId('drive')).toContainText(`${feet} ft`);
 });
 
-test('acceptance 8: with location denied, a card links to settings and nothing records', async ({
+test('acceptance 8: with location denied, the cockpit links to settings and doesn’t time', async ({
   page,
   context,
 }) => {

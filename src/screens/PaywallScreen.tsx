@@ -1,19 +1,15 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { Button, FailureNotice, QueryView, Screen, Text } from '@/components/ui';
 import { BenefitsPanel } from '@/features/paywall/BenefitsPanel';
 import { LapDemoButton } from '@/features/paywall/LapDemoButton';
 import { PlanPicker } from '@/features/paywall/PlanPicker';
-import { describeEntitlement, LOCK_REASONS } from '@/features/paywall/proWords';
+import { describeEntitlement, describePurchase, LOCK_REASONS } from '@/features/paywall/proWords';
 import { SimulatedStoreRow } from '@/features/paywall/SimulatedStoreRow';
 import { useEntitlement, useGetPro, useOffers, useStoreSimulation } from '@/hooks/useBilling';
-import type { Offers, PlanId } from '@/lib/billing';
+import type { PlanId } from '@/lib/billing';
 import type { StackProps } from '@/navigation/routes';
-
-const buyLabel = ({ yearly }: Offers, planId: PlanId): string =>
-  planId === 'yearly' && yearly.trialEligible
-    ? `Start ${yearly.trialDays}-day free trial`
-    : `Buy ${planId} plan`;
 
 export function PaywallScreen({ navigation, route }: StackProps<'Paywall'>): ReactElement {
   const entitlement = useEntitlement();
@@ -28,19 +24,21 @@ export function PaywallScreen({ navigation, route }: StackProps<'Paywall'>): Rea
   const request = (what: PlanId | 'restore'): void =>
     getPro.mutate(what, { onSuccess: () => navigation.isFocused() && navigation.goBack() });
 
-  const footer = canBuy && offers.data && (
+  const purchase = canBuy && offers.data && describePurchase(offers.data, planId);
+  const footer = purchase && (
     <>
       <FailureNotice error={getPro.error} />
-      <Button
-        label={buyLabel(offers.data, planId)}
-        busy={getPro.isPending}
-        onPress={() => request(planId)}
-      />
-      {simulation && (
-        <Text variant="small" tone="secondary" centered>
-          This purchase is simulated. No money is charged.
+      <Button label={purchase.action} busy={getPro.isPending} onPress={() => request(planId)} />
+      <View>
+        <Text variant="small" medium centered>
+          {purchase.terms}
         </Text>
-      )}
+        {simulation && (
+          <Text variant="small" tone="secondary" centered>
+            This purchase is simulated. No money is charged.
+          </Text>
+        )}
+      </View>
     </>
   );
 

@@ -56,7 +56,7 @@ export function Deck({ arrangement }: { arrangement: Arrangement }): ReactElemen
       ]}
     >
       {!slim && <ModeChips perRow={landscape ? 3 : 6} frozen={activity !== null} />}
-      <View style={[styles.tools, landscape && styles.wrapped]}>
+      <View style={[styles.tools, landscape && styles.wrapped, slim && styles.spaced]}>
         {slim && activity !== 'file' && <ActiveModeChip />}
         {activity === null && <SetupTools onOpen={setSheet} />}
         {activity === 'demo' && <DemoTools wide={!landscape && !slim} />}
@@ -94,5 +94,6 @@ const styles = StyleSheet.create({
   roomy: { paddingHorizontal: spacing.gutter },
   beside: { justifyContent: 'center', paddingLeft: spacing.sm },
   tools: { flexDirection: 'row' },
+  spaced: { columnGap: spacing.xs },
   wrapped: { flexWrap: 'wrap', rowGap: spacing.xs },
 });

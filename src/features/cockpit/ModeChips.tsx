@@ -97,7 +97,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
   },
   active: { backgroundColor: colors.card, borderColor: colors.accent },
-  alone: { flexGrow: 1, flexBasis: COCKPIT.deck.toolWidth, height: sizes.button },
+  alone: {
+    flexGrow: 1,
+    flexBasis: COCKPIT.deck.toolWidth,
+    height: sizes.button,
+    backgroundColor: colors.field,
+  },
   frozen: { opacity: opacities.disabled },
   pressed: { opacity: opacities.pressed },
 });

@@ -19,18 +19,26 @@ function describeVehicle({ type, weightKg, isDemo }: Vehicle, unit: WeightUnit):
   return [VEHICLE_TYPE_NAMES[type], weight].filter(Boolean).join(' · ');
 }
 
-interface BestsProps {
-  bests: VehicleBests;
-  isChosen: boolean;
+function nextStep(vehicle: Vehicle, chosenId: string | null): string {
+  if (vehicle.isDemo) return 'Run a drag or brake demo in the cockpit.';
+  return vehicle.id === chosenId
+    ? 'Your next drive goes here.'
+    : 'Choose it in the cockpit and make a run.';
 }
 
-function Bests({ bests, isChosen }: BestsProps): ReactElement | ReactElement[] {
+function Bests({
+  bests,
+  vehicle,
+}: {
+  bests: VehicleBests;
+  vehicle: Vehicle;
+}): ReactElement | ReactElement[] {
+  const chosenId = useSetting('vehicleId');
   const lines = bestLines(bests, useSetting('units'));
   if (lines.length === 0) {
     return (
       <Text variant="detail" tone="secondary">
-        No best times yet.{' '}
-        {isChosen ? 'Your next drive goes here.' : 'Choose it in the cockpit and make a run.'}
+        No best times yet. {nextStep(vehicle, chosenId)}
       </Text>
     );
   }
@@ -41,7 +49,6 @@ export function GarageCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const navigation = useNavigation();
   const query = useVehicleBests(vehicle.id);
   const { distance } = useSetting('units');
-  const isChosen = useSetting('vehicleId') === vehicle.id;
   return (
     <RowGroup>
       <Row
@@ -51,9 +58,7 @@ export function GarageCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
         onPress={() => navigation.navigate('VehicleEdit', { vehicleId: vehicle.id })}
       />
       <View style={styles.bests} testID={`bests-${vehicle.name}`}>
-        <QueryView query={query}>
-          {(bests) => <Bests bests={bests} isChosen={isChosen} />}
-        </QueryView>
+        <QueryView query={query}>{(bests) => <Bests bests={bests} vehicle={vehicle} />}</QueryView>
       </View>
     </RowGroup>
   );

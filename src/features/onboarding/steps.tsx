@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Button, Screen, Text } from '@/components/ui';
+import { Button, Screen } from '@/components/ui';
 import { VehicleForm } from '@/features/garage/VehicleForm';
 import { usePermissions } from '@/hooks/usePermissions';
 import { useRequestLiveActivity } from '@/hooks/useRequestLiveActivity';
@@ -78,12 +78,7 @@ function MotionStep({ progress, onDone }: StepProps): ReactElement {
 function VehicleStep({ progress, onDone }: StepProps): ReactElement {
   const changeSettings = useChangeSettings();
   return (
-    <Screen
-      title="Add your vehicle"
-      subtitle={progress}
-      footer={<Button variant="plain" label="Skip for now" onPress={onDone} />}
-    >
-      <Text tone="secondary">The garage keeps its best times.</Text>
+    <Screen title="Add your vehicle" subtitle={progress}>
       <UnitsChoice />
       <VehicleForm
         submitLabel="Add vehicle"
@@ -92,6 +87,7 @@ function VehicleStep({ progress, onDone }: StepProps): ReactElement {
           onDone();
         }}
       />
+      <Button variant="plain" label="Skip for now" onPress={onDone} />
     </Screen>
   );
 }

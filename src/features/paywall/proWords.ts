@@ -1,6 +1,6 @@
 import type { IconName } from '@/components/ui';
 import { formatDay } from '@/helpers/formatTime';
-import type { Entitlement } from '@/lib/billing';
+import type { Entitlement, Offers, PlanId } from '@/lib/billing';
 import { FREE_DRIVES, FREE_RUNS_PER_MONTH, type ProFeature } from '@/lib/plan';
 
 /** Why the paywall opened. */
@@ -25,3 +25,15 @@ export const BENEFITS: readonly { icon: IconName; text: string }[] = [
 
 export const describeEntitlement = ({ expiresAt }: Entitlement): string =>
   expiresAt === null ? 'Lifetime plan' : `Yearly plan, until ${formatDay(expiresAt)}`;
+
+/** The buy button's words and its price, which a small screen may show nowhere else. */
+export function describePurchase(
+  { yearly, lifetime }: Offers,
+  planId: PlanId,
+): { action: string; terms: string } {
+  if (planId === 'lifetime')
+    return { action: 'Buy lifetime plan', terms: `${lifetime.price} once` };
+  return yearly.trialEligible
+    ? { action: `Start ${yearly.trialDays}-day free trial`, terms: `Then ${yearly.price} a year` }
+    : { action: 'Buy yearly plan', terms: `${yearly.price} a year` };
+}

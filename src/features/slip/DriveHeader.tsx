@@ -8,7 +8,7 @@ import { DriveBadges } from './DriveBadges';
 
 interface Props {
   drive: Drive;
-  /** The words that name the drive, at the left of its badges. */
+  /** The words that name the drive, before its badges. */
   children: ReactNode;
 }
 
@@ -16,15 +16,12 @@ export function DriveHeader({ drive, children }: Props): ReactElement {
   return (
     <View style={styles.header}>
       <View style={styles.words}>{children}</View>
-      <View style={styles.badges}>
-        <DriveBadges drive={drive} />
-      </View>
+      <DriveBadges drive={drive} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', gap: spacing.sm },
-  words: { flex: 1 },
-  badges: { alignItems: 'flex-end', gap: spacing.xs },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: spacing.sm },
+  words: { flexGrow: 1, flexShrink: 1 },
 });
