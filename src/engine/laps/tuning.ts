@@ -12,6 +12,7 @@ export const FIXES = {
   usualAccelMps2: 10,
   /** Slack on that test, for noise and for time stamps that jitter. */
   wildMarginM: 10,
+  /** Slack on the same test of a reported speed or heading. */
   velocityMarginMps: 2,
   /** Fixes that disagree with the path for this long are right, and the path starts again. */
   maxRefusalS: 3.5,
@@ -116,6 +117,8 @@ export const PATH = {
   wildMps: 4,
   /** Later fixes say next to nothing about the drift this long before. */
   smoothingS: 50,
+  /** A fix barely moves knots older than this, so they are smoothed only this often. */
+  smoothEveryS: 4,
   /** What is kept on both sides of a best lap when the path around it is forgotten. */
   keptMarginS: 20,
 } as const;
@@ -186,9 +189,12 @@ export const LAPS = {
   jumpReachS: 12,
   /** A jump that would move a crossing by less is let pass. */
   maxJumpS: 0.1,
-  /** A jump this long in time, and this straight along the road, is the clock's. */
+  /** A jump of this many seconds' travel may be the clock's. */
   clockJumpS: 0.7,
-  clockJumpRad: 20 * RAD_PER_DEG,
+  /** A step this many times as long as the next has lost a fix. */
+  dropoutSteps: 1.5,
+  /** A dropout at less than this share of the pace around it, or the inverse, is the clock's too. */
+  clockJumpShare: 0.65,
   /** Two missed fixes at the line cost hundredths, and three can cost tenths. */
   maxLineGapS: 3.5,
   /** A crossing is looked for this far either side of where it was last timed. */

@@ -1,6 +1,7 @@
 import {
   batchedFixes,
   brake,
+  clockJump,
   faultyGyro,
   lateFixes,
   missingFixes,
@@ -15,8 +16,10 @@ import {
   type Fault,
   type Incident,
 } from '@/simulator';
+import { LocalPlane } from '@/engine/math/LocalPlane';
 import { mean } from '@/engine/math/series';
 import type { Fix } from '@/engine/readings';
+import { RAD_PER_DEG } from '@/engine/units';
 
 import { CLEAN, courseOf, drive, expectLaps, GPS_ONLY, placeOf, worst } from './drives';
 
@@ -113,6 +116,9 @@ describe.each(['circuit', 'kart'] as const)('counting laps of a %s', (kind) => {
       }));
   it.each([
     ['one missing fix at the line', missingFixes(atLine)],
+    ['two missing fixes at the line', missingFixes({ fromS: lineS - 1, toS: lineS + 1 })],
+    ['a speed 12 m/s out every 13 s', wildFixes({ every: 13 }, 0, 12)],
+    ['a fix 25 m and 12 m/s out every 13 s', wildFixes({ every: 13 }, 25, 12)],
     ['a fix 12 m out at the line', wildFixes(atLine, 12)],
     ['a fix 80 m and 15 m/s out at the line', wildFixes(atLine, 80, 15)],
     ['a fix 500 km out at the line', wildFixes(atLine, 500_000)],
@@ -126,6 +132,30 @@ describe.each(['circuit', 'kart'] as const)('counting laps of a %s', (kind) => {
     ['zeros for speed and heading', speedlessFixes({ fromS: lineS - 10, toS: lineS + 10 }, 0)],
   ])('times every lap through %s', (_, fault) => {
     expectLaps(drive({ course }, [fault]), CLEAN, 0.3);
+  });
+
+  it('times every lap with a receiver that smooths its speed and heading', () => {
+    const result = drive({ course, sensors: { ...GPS_ONLY, lagKind: 'filter', speedLagS: 1.6 } });
+    expectLaps(result, CLEAN, 0.08);
+    expect(mean(result.gapErrorsS.map(Math.abs))).toBeLessThan(0.06);
+  });
+
+  it('labels positions that jump ahead for some seconds at the line', () => {
+    const headingRad = clean.truth.stateAt(lineS).headingDeg * RAD_PER_DEG;
+    const jump = changing(({ timeS, lat, lon }) => {
+      const plane = new LocalPlane(lat, lon);
+      const aheadM = Math.abs(timeS - lineS) < 4 ? 12 : 0;
+      return {
+        lat: plane.lat(aheadM * Math.cos(headingRad)),
+        lon: plane.lon(aheadM * Math.sin(headingRad)),
+      };
+    });
+    expectLaps(drive({ course }, [jump]), ['bad_gps', 'bad_gps', null]);
+  });
+
+  it('labels the lap in which the clock is set forward by two seconds', () => {
+    const { laps } = drive({ course }, [clockJump(lineS + 25, 2)]);
+    expect(laps.map((lap) => lap.valid)).toEqual([true, false, true]);
   });
 
   it.each([

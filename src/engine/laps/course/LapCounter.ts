@@ -76,9 +76,6 @@ export class LapCounter {
     const point = this.trail.at(trailIndex);
     this.follower.restart(this.layout.outline, point);
     this.seenIndex = trailIndex;
-    this.laps.length = this.nextLine = 0;
-    this.flawSinceSeen = null;
-    this.isPitting = false;
     this.pass(point.timeS, trailIndex);
   }
 
@@ -87,10 +84,10 @@ export class LapCounter {
     const point = this.trail.at(trailIndex);
     follower.advance(point);
     if (point.followsStop) this.stoppedAtM = point.distanceM;
-    // A first crossing that led nowhere, as from a paddock beside the line, gives way to the next.
-    const hasSetOut = this.isDraft || this.laps.length > 1 || this.laps[0]?.crossings.length > 1;
-    if (!hasSetOut && this.isFlyingStart(trailIndex)) return this.startAt(trailIndex);
-    if (this.laps.length === 0) return;
+    if (this.laps.length === 0) {
+      if (this.isFlyingStart(trailIndex)) this.startAt(trailIndex);
+      return;
+    }
 
     const isOnTrack = follower.onTrackAtM === point.distanceM;
     this.isPitting ||= point.followsStop && !isOnTrack;

@@ -41,6 +41,7 @@ export class DriftFilter {
   road: Road | null = null;
   /** The steps that are still being revised. */
   private readonly steps: Step[] = [];
+  private smoothedWholeS = -Infinity;
 
   constructor(
     private readonly odometry: Odometry,
@@ -59,7 +60,7 @@ export class DriftFilter {
     this.steps.pop();
   }
 
-  /** Filters the steps after `timeS` again, and smooths all that are open. */
+  /** Filters the steps after `timeS` again, and smooths. */
   reviseAfter(timeS: number): void {
     const { steps } = this;
     let i = steps.length;
@@ -69,7 +70,10 @@ export class DriftFilter {
       this.filter(i);
       if (i >= 3 && steps[i].isRefused && steps[i - 1].isRefused) this.reconsider(i);
     }
-    this.smooth();
+    const { timeS: endS } = steps[steps.length - 1].fix;
+    const isWhole = timeS === -Infinity || endS - this.smoothedWholeS > PATH.smoothEveryS;
+    if (isWhole) this.smoothedWholeS = endS;
+    this.smoothAfter(isWhole ? -Infinity : timeS - PATH.smoothEveryS);
   }
 
   /** Fixes are refused in a row up to `last`, so the fault may lie with the path and not with them. */
@@ -146,10 +150,10 @@ export class DriftFilter {
     ];
   }
 
-  private smooth(): void {
+  private smoothAfter(timeS: number): void {
     const keptShare = 1 - this.receiver.driftShare;
     const adjoint = new Array<number>(STATE_SIZE).fill(0);
-    for (let i = this.steps.length - 1; i > 0; i--) {
+    for (let i = this.steps.length - 1; i > 0 && this.steps[i].fix.timeS > timeS; i--) {
       const { knot, estimate } = this.steps[i];
       knot.eastM = estimate.smoothed(EAST, adjoint);
       knot.northM = estimate.smoothed(NORTH, adjoint);

@@ -1,7 +1,7 @@
 import { aheadOf, type Pose } from '../geometry';
 import { LAPS, PATH } from '../tuning';
 import { checkVelocity, type Knot } from './Knot';
-import { indexAt } from './Series';
+import { TimeIndex } from './TimeIndex';
 
 export interface PathPoint extends Pose {
   timeS: number;
@@ -23,6 +23,7 @@ const NEWTON_TOLERANCE_S = 0.002;
 export class Path {
   readonly knots: Knot[] = [];
   private readonly times: number[] = [];
+  private readonly index = new TimeIndex(this.times);
 
   get endS(): number {
     return this.times[this.times.length - 1] ?? -Infinity;
@@ -58,7 +59,7 @@ export class Path {
   }
 
   indexAt(timeS: number): number {
-    return indexAt(this.times, timeS);
+    return this.index.at(timeS);
   }
 
   /** A cubic through the positions and velocities on either side. Needs two knots. */
@@ -111,11 +112,10 @@ export class Path {
     return nearS;
   }
 
-  /** The knots from `fromS` to `toS` at which the positions jumped. */
-  jumpsBetween(fromS: number, toS: number): Knot[] {
-    return this.knots
-      .slice(this.indexAt(fromS) + 1, this.indexAt(toS) + 1)
-      .filter(({ jump }) => jump);
+  /** The knots from `fromS` to `toS`, and `extra` more on each side. */
+  knotsAround(fromS: number, toS: number, extra: number): Knot[] {
+    const first = Math.max(0, this.indexAt(fromS) + 1 - extra);
+    return this.knots.slice(first, this.indexAt(toS) + 1 + extra);
   }
 
   /** The longest wait between sound fixes that touches the stretch from `fromS` to `toS`. */

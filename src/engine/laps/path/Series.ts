@@ -1,15 +1,10 @@
-import { stretchAt } from '../../math/series';
 import { ODOMETRY } from '../tuning';
-
-/** The index of the last of the ascending `times` that is not after `timeS`, or 0. */
-export function indexAt(times: readonly number[], timeS: number): number {
-  const last = times.length - 1;
-  return timeS >= times[last] ? last : stretchAt(times, timeS);
-}
+import { TimeIndex } from './TimeIndex';
 
 /** Recent samples of one quantity, with a smooth curve through them and that curve's error. */
 export class Series {
   private readonly times: number[] = [];
+  private readonly index = new TimeIndex(this.times);
   private readonly values: number[] = [];
   /** Half the second derivative at each sample. The newest copies its neighbour's. */
   private readonly bends: number[] = [];
@@ -47,7 +42,7 @@ export class Series {
       bends[last - 1] = bends[last] = bend;
     }
     if (timeS - times[0] > 2 * ODOMETRY.historyS) {
-      const stale = indexAt(times, timeS - ODOMETRY.historyS);
+      const stale = this.index.at(timeS - ODOMETRY.historyS);
       for (const column of [times, values, bends]) column.splice(0, stale);
     }
   }
@@ -59,7 +54,7 @@ export class Series {
   /** Cubic between samples. Past the last one, its slope carries on and fades within a second. */
   valueAt(timeS: number): number {
     const { times, values, bends } = this;
-    const i = indexAt(times, timeS);
+    const i = this.index.at(timeS);
     if (times.length < 2 || timeS <= times[0]) return values[0] ?? 0;
     const sinceS = timeS - times[i];
     if (i === times.length - 1) return values[i] + (this.slopeAfter(i - 1) * sinceS) / (1 + sinceS);
@@ -80,7 +75,7 @@ export class Series {
   errorAt(timeS: number): number {
     const { times, bends, noise, unseenRate } = this;
     if (times.length === 0) return Infinity;
-    const i = indexAt(times, timeS);
+    const i = this.index.at(timeS);
     if (i === times.length - 1 || timeS < times[0]) {
       return noise + unseenRate * Math.abs(timeS - times[i]);
     }
