@@ -126,7 +126,7 @@ export class Engine {
     const estimate = this.fusion.estimate(timeS);
     const gpsQuality = gpsQualityAt(timeS, this.lastFix);
     const hAccM = this.lastFix?.hAccM ?? null;
-    const armed = this.arming.update(timeS, estimate?.still === true && gpsQuality !== 'none');
+    const armed = this.arming.update(timeS, gpsQuality === 'none' ? null : estimate);
     const progress = estimate ? this.tracker.step(estimate, armed) : NO_PROGRESS;
     if (estimate) this.report.addSample(estimate, hAccM);
 

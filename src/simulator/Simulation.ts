@@ -57,7 +57,7 @@ export const randomPlace = (random: Random): Place => ({
 /** One drive. Nothing is computed until it is asked for, and asking again gives the same. */
 export class Simulation {
   readonly vehicle: Vehicle;
-  readonly phone: PhoneModel;
+  private readonly phone: PhoneModel;
   readonly mount: Mount;
   private readonly plane: LocalPlane;
   private allReadings?: Reading[];

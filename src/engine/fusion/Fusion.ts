@@ -101,7 +101,7 @@ export class Fusion {
     const { motion, receiver } = this;
     const found = alignOnTheMove(motion.steps, this.recentFixes);
     if (!found) return;
-    receiver.speedLag = { meanS: found.lagS, variance: 0.2 ** 2 };
+    receiver.expectLag(found.lagS);
     // The start lies some seconds back, so the filter first catches up with the readings since.
     const filter = new InertialFilter(found.start, found.compass, receiver, motion);
     const fixes = this.recentFixes.filter((fix) => fix.timeS > filter.startS);

@@ -95,6 +95,7 @@ export class GpsTracker {
       usesMotion: false,
       speedLagS,
       still,
+      stoodSinceS: null,
       movedOffS: this.movedOffS,
     };
   }

@@ -108,20 +108,26 @@ export const NAVIGATOR = {
   covarianceEveryS: 0.18,
 };
 
+/** How fast a vehicle's tilt really wanders, to set against the gyroscope's noise. */
 export const TILTING = {
   restRadPerRootS: 0.003,
   roadRadPerRootM: 0.006,
+  /** Turning on a slope tilts the vehicle by up to this share of the turn. */
   turnShare: 0.15,
+  /** A rate whose mean over this long stands out by this many noise levels is real. */
   memoryS: 0.5,
   realSigmas: 3,
 };
 
 export const GPS_AIDING = {
-  /** Fixes closer together than this are averaged. */
+  /** Fixes closer together than this are averaged: for speed, and for heading and position. */
   speedPoolS: 0.18,
   placePoolS: 0.55,
   speedLagS: 0.6,
   speedLagSigmaS: 0.5,
+  /** A lag known this well is handed to the next filter, which doubts it this much. */
+  knownLagSigmaS: 0.1,
+  foundLagSigmaS: 0.2,
   positionLagSigmaS: 0.2,
   shortestLagS: -0.3,
   longestLagS: 2.5,
@@ -153,13 +159,15 @@ export const GPS_AIDING = {
   planeReachM: 2000,
   /** Disagreeing with GPS by this much, for this long, ends the filter. */
   lostMps: 3,
-  roughLostMps: 1.5,
-  rejoinSigmaMps: 1.5,
-  unsureSigmas: 3,
+  roughLostMps: 4.5,
   lostS: 1.9,
   lostFixes: 3,
   lostWhileStillMps: 1.1,
   lostWhileStillS: 3.5,
+  /** The first time, the filter takes GPS's speed instead, and doubts it this much. */
+  rejoinSigmaMps: 1.5,
+  /** A velocity within this many of its errors of zero has no sure direction. */
+  unsureSigmas: 3,
   /** Without a fix, the integrated speed is not worth showing for longer. */
   longestBlindS: 25,
 };
@@ -171,14 +179,16 @@ export const STANDSTILL = {
   /** Longer than GPS lags, so that any speed it still reports was lost within this time. */
   slowingS: 3.5,
   lostShare: 0.6,
+  leastLostMps: 0.4,
   /** How many of its own errors the filter's speed may be from zero at a stop. */
-  reportedSigmas: 2,
-  slowedSigmas: 1.5,
+  speedSigmas: 2,
   pushMps2: 0.15,
   turnRateRadS: 0.04,
-  /** GPS has caught up with a stop after this long, and then overrules the filter's speed. */
-  reportedS: 4.2,
+  /** No late or stale zero lasts this long, so GPS then overrules a filter that has been steady. */
   contradictedS: 7,
+  contradictedSteadyS: 4.2,
+  /** Under walking pace and with less push than this, the cockpit shows a standstill. */
+  idleMps2: 0.3,
   leaveMps: 0.08,
   speedSigmaMps: 0.015,
   /** The last frame with less push than this is taken as the start of movement. */
@@ -230,4 +240,6 @@ export const G_METER = {
   lowestGain: 0.3,
   /** Slower than this, G is along the vehicle's axis rather than its path. */
   pathAboveMps: 3,
+  /** Before "forward" is known, a push this hard from rest is taken for it. */
+  pushedMps2: 1,
 };

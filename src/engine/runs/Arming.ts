@@ -1,3 +1,4 @@
+import type { Estimate } from '../fusion/estimate';
 import { START } from './tuning';
 
 /** Armed after a second at a standstill, and for the moment that it takes to move off. */
@@ -6,9 +7,10 @@ export class Arming {
   private lastStillS = -Infinity;
   private armedS = -Infinity;
 
-  update(timeS: number, still: boolean): boolean {
+  update(timeS: number, estimate: Estimate | null): boolean {
     if (timeS - this.lastStillS > START.stillLapseS) this.stillSinceS = timeS;
-    if (still) {
+    if (estimate?.still) {
+      this.stillSinceS = Math.min(this.stillSinceS, estimate.stoodSinceS ?? timeS);
       this.lastStillS = timeS;
       if (timeS - this.stillSinceS >= START.armAfterS) this.armedS = timeS;
     }

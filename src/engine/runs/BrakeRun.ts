@@ -3,6 +3,7 @@ import { NO_PROGRESS, type DriveTracker, type LiveProgress } from '../drives/Dri
 import type { Estimate } from '../fusion/estimate';
 import type { EngineOptions } from '../options';
 import type { Fix } from '../readings';
+import { endRun } from './endRun';
 import { measureBrake } from './measureBrake';
 import { measurement } from './measurement';
 import { ReportedSpeed } from './ReportedSpeed';
@@ -91,18 +92,11 @@ export class BrakeRun implements DriveTracker {
       stood ?? (reportedStopS === null ? null : { timeS: reportedStopS, isSensed: false });
     if (!hint) return report.drop();
     const { entrySpeedMps } = this.options;
-    const findings = measureBrake(report.log, entrySpeedMps, hint);
-    const liveFault = this.validity.faultSince(stop.startS, latest.timeS);
-    if (findings) {
-      report.end('brake', findings);
-    } else if (liveFault) {
-      // GPS missed the stop, so all that is left is what the cockpit showed.
-      const values = { distanceM: stop.distanceM, entrySpeedMps };
-      const measurements = [measurement('brake', false, values)];
-      report.end('brake', { measurements, invalidReason: liveFault });
-    } else {
-      return report.drop();
-    }
+    const isKept = endRun(report, 'brake', measureBrake(report.log, entrySpeedMps, hint), {
+      measurements: [measurement('brake', false, { distanceM: stop.distanceM, entrySpeedMps })],
+      invalidReason: this.validity.faultSince(stop.startS, latest.timeS),
+    });
+    if (!isKept) return;
     this.isAboveEntry = this.isReportedAboveEntry = false;
     report.log.forgetBefore(latest.timeS - BRAKE.settleS);
   }

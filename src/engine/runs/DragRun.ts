@@ -5,6 +5,7 @@ import type { EngineOptions } from '../options';
 import type { Fix } from '../readings';
 import type { MeasurementKind } from '../results';
 import { DragFinish } from './DragFinish';
+import { endRun } from './endRun';
 import { measureDrag } from './measureDrag';
 import { measurement } from './measurement';
 import { LiveMarks } from './LiveMarks';
@@ -77,16 +78,11 @@ export class DragRun implements DriveTracker {
       greenLightS: this.greenLightS,
     });
     const liveMarks = Object.entries(run.marks.marksMs) as [MeasurementKind, number][];
-    const liveFault = this.validity.faultSince(run.movedOff.timeS, latest.timeS);
-    if (findings) {
-      report.end('drag', findings);
-    } else if (liveFault && liveMarks.length > 0) {
-      // GPS missed the run, so all that is left is what the cockpit showed.
-      const measurements = liveMarks.map(([kind, timeMs]) => measurement(kind, false, { timeMs }));
-      report.end('drag', { measurements, invalidReason: liveFault });
-    } else {
-      return report.drop();
-    }
+    const isKept = endRun(report, 'drag', findings, {
+      measurements: liveMarks.map(([kind, timeMs]) => measurement(kind, false, { timeMs })),
+      invalidReason: this.validity.faultSince(run.movedOff.timeS, latest.timeS),
+    });
+    if (!isKept) return;
     this.greenLightS = null;
     this.mustStopFirst = true;
     report.log.forgetBefore(latest.timeS - START.armAfterS);

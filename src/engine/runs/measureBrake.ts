@@ -3,6 +3,7 @@ import { slopeAt, timeOfReaching, valueAt } from '../math/series';
 import { measurement } from './measurement';
 import { runFindings, type RunFindings } from './runFindings';
 import { fitRun } from './smoothing/RunFit';
+import { FIT } from './smoothing/tuning';
 import { cutWindow, type StandstillHint } from './smoothing/window';
 import { BAND_SIGMAS, BRAKE } from './tuning';
 
@@ -21,11 +22,10 @@ export function measureBrake(
   const fit = window && fitRun(window);
   if (!fit) return null;
   // The fit runs backward from the stop, so the entry is the first time at that speed.
-
   const entryS = timeOfReaching(fit.speedMps, entrySpeedMps);
   if (entryS === null) return null;
   const stopS = fit.onset.timeS;
-  const decelMps2 = Math.max(0.3, slopeAt(fit.speedMps, entryS, 0.15));
+  const decelMps2 = Math.max(FIT.gentlestAccelMps2, slopeAt(fit.speedMps, entryS, 0.15));
   const endS = Math.min(entryS + BRAKE.shownBeforeEntryS, fit.speedMps.timesS.at(-1) ?? entryS);
   const findings = runFindings(fit, log, entryS, endS);
   const entrySigmaS = fit.errorAt(entryS, 1, 0) / decelMps2;

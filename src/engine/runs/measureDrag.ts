@@ -5,7 +5,6 @@ import { DISTANCE_MARKS, ROLLOUT_M, SPEED_MARKS } from './marks';
 import { measurement } from './measurement';
 import { runFindings, type RunFindings } from './runFindings';
 import { fitRun, type RunFit } from './smoothing/RunFit';
-
 import { cutWindow, type StandstillHint } from './smoothing/window';
 import { SPLIT_RANGES } from './splits';
 import { BAND_SIGMAS, DRAG } from './tuning';
@@ -16,7 +15,7 @@ interface Moment {
   sigmaS: number;
 }
 
-export interface DragSetup {
+interface DragSetup {
   movedOff: StandstillHint;
   rollout: boolean;
   greenLightS: number | null;
@@ -111,9 +110,10 @@ function timeOfLifting({ timesS, values }: Series): number {
 function speedMarkSigmaS(fit: RunFit, timeS: number, speedMps: number): number {
   const bandMps = BAND_SIGMAS * fit.errorAt(timeS, 1, 0);
   const [earlyS, lateS] = [-bandMps, bandMps].map(
-    (offsetMps) => timeOfReaching(fit.speedMps, speedMps + offsetMps) ?? timeS,
+    (offsetMps) =>
+      timeOfReaching(fit.speedMps, speedMps + DRAG.shiftReachBands * offsetMps) ?? timeS,
   );
   const smoothS = bandMps / Math.max(0.1, slopeAt(fit.speedMps, timeS, 0.15));
-  const widestS = Math.max(timeS - earlyS, lateS - timeS);
-  return (widestS > 2 * smoothS ? widestS : smoothS) / BAND_SIGMAS;
+  const widestS = Math.max(timeS - earlyS, lateS - timeS) / DRAG.shiftReachBands;
+  return (widestS > 1.5 * smoothS ? widestS : smoothS) / BAND_SIGMAS;
 }

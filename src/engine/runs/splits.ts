@@ -1,7 +1,7 @@
 import { steps } from '../math/series';
 import { MPS_PER_KMH, MPS_PER_MPH } from '../units';
 
-export interface SplitRange {
+interface SplitRange {
   label: string;
   fromMps: number;
   toMps: number;

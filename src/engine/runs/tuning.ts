@@ -27,6 +27,8 @@ export const DRAG = {
   liftLossShare: 0.02,
   /** GPS speed scatters, so it must fall further to end the recording. */
   reportedLossMps: 2.5,
+  /** A gear change within this many bands of a speed mark widens its band. */
+  shiftReachBands: 1.6,
   /** Fixes are kept coming after the last mark, to pin it from both sides. */
   overrunS: 0.5,
   /** Past the quarter mile, a vehicle that gains less than this in that time is flat out. */
@@ -67,6 +69,7 @@ export const VALIDITY = {
   clockMarginS: 3,
   /** Beyond these bands a result says too little to be called valid. */
   widestStartBandS: 0.8,
+  /** A launch passes each of these speeds within its time. */
   creepMps: 3.5,
   longestCreepS: 4,
   crawlMps: 0.5,
@@ -79,5 +82,5 @@ export const VALIDITY = {
   altitudeScatterM: 0.3,
 };
 
-/** ± this many standard deviations hold about 95%. */
-export const BAND_SIGMAS = 1.85;
+/** The fit's errors are a little cautious, so ± this many of them hold about 95%. */
+export const BAND_SIGMAS = 1.65;

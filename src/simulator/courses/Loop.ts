@@ -9,12 +9,12 @@ export interface Corner {
   radiusM: number;
 }
 
-export interface LoopPoint extends Pose {
+interface LoopPoint extends Pose {
   curvaturePerM: number;
 }
 
 /** A straight or an arc. */
-export interface Piece extends LoopPoint {
+interface Piece extends LoopPoint {
   startM: number;
   lengthM: number;
 }

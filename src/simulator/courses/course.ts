@@ -6,7 +6,7 @@ import { randomPlace, type Place } from '../Simulation';
 import { LAYOUTS, type CourseKind } from './layouts';
 import { Loop, type Corner } from './Loop';
 
-export interface CourseOptions {
+interface CourseOptions {
   seed: number;
   /** Default: circuit. */
   kind?: CourseKind;

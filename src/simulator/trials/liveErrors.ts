@@ -4,7 +4,7 @@ import { mean } from '@/engine/math/series';
 import type { Truth } from '../truth/Truth';
 
 /** Root mean square errors of the frames shown while moving. NaN where a value was never shown. */
-export interface LiveErrors {
+interface LiveErrors {
   speedMps: number;
   longG: number;
   latG: number;

@@ -7,7 +7,7 @@ import * as faults from '../faults';
 import { simulate, type Scenario } from '../Simulation';
 import { runTrial, type RunTrial } from './runTrial';
 
-export interface RunCase extends Partial<Omit<Scenario, 'seed'>> {
+interface RunCase extends Partial<Omit<Scenario, 'seed'>> {
   mode: 'drag' | 'brake';
   /** Given the time of the launch, or of passing the entry speed. */
   damage?: (atS: number) => faults.Fault;

@@ -23,7 +23,7 @@ export interface RunTrial {
   faults: string[];
 }
 
-export interface TrialOptions {
+interface TrialOptions {
   mode: 'drag' | 'brake';
   rollout?: boolean;
   /** Default: the simulation's own. */

@@ -8,7 +8,7 @@ import { TICK_S } from '../curves';
 import { trueBrakeRuns, trueDragRuns, type TrueBrakeRun, type TrueDragRun } from './runs';
 import { TruePath } from './TruePath';
 
-export interface TrueState {
+interface TrueState {
   lat: number;
   lon: number;
   altM: number;
@@ -26,7 +26,7 @@ export interface TrueState {
   leanDeg: number;
 }
 
-export interface Crossing {
+interface Crossing {
   timeS: number;
   /** Whether the line's first end was on the vehicle's left. */
   firstEndOnLeft: boolean;

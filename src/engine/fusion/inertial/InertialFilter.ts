@@ -11,9 +11,11 @@ import {
   G_METER,
   GPS_AIDING,
   GPS_QUALITY,
+  STANDSTILL,
   STILL_SPEED_MPS,
 } from '../tuning';
 import type { Compass } from './Compass';
+import { Disagreement } from './Disagreement';
 import { FixPool } from './FixPool';
 import { GSmoother } from './GSmoother';
 import { LeanGauge } from './LeanGauge';
@@ -43,7 +45,7 @@ export class InertialFilter {
   private lastFixS: number;
   private reportedMps: number | null = null;
   private reportedStillSinceS: number | null = null;
-  private disagreement: { sinceS: number; fixes: number } | null = null;
+  private readonly disagreement = new Disagreement();
   private rejoinedS: number;
   private disagreesWithGps = false;
 
@@ -81,8 +83,8 @@ export class InertialFilter {
 
   /** Hands the lag on to the next filter, with room for it to have been misled. */
   bequeathLag(): void {
-    if (this.speeds.lagVariance > 0.1 ** 2) return;
-    this.receiver.speedLag = { meanS: this.speeds.lagS, variance: 0.2 ** 2 };
+    if (this.speeds.lagVariance > GPS_AIDING.knownLagSigmaS ** 2) return;
+    this.receiver.expectLag(this.speeds.lagS);
   }
 
   addMotion(step: MotionStep, mode: DriveMode): void {
@@ -116,7 +118,7 @@ export class InertialFilter {
     if ((fix.hAccM ?? 0) > GPS_QUALITY.goodAccuracyM && !still) this.receiver.expectRoughness();
     if (this.receiver.isRough && !this.allowsForRoughness) this.allowForRoughness();
     // A repeat starts no disagreement, but it does keep one up, as a steady speed would.
-    const isStale = !reportsStill && fix.speedMps === this.reportedMps && !this.disagreement;
+    const isStale = !reportsStill && fix.speedMps === this.reportedMps && !this.disagreement.isOpen;
     this.reportedMps = fix.speedMps;
     const missMps = still ? fix.speedMps : speeds.addSpeed(fix, this.mount.ahead);
     navigator.settle();
@@ -131,6 +133,7 @@ export class InertialFilter {
   estimate(timeS: number, fromGps: Estimate, mode: DriveMode): Estimate {
     const { navigator, still } = this;
     const { compass } = this.positions;
+    const { sinceS } = this.standstill;
     const aheadS = timeS - navigator.timeS;
     const speedMps = levelLength(navigator.velocityMps);
     const { ahead } = this.mount;
@@ -150,7 +153,10 @@ export class InertialFilter {
       leanDeg: mode === 'bike' ? this.leanRad / RAD_PER_DEG : null,
       usesMotion: true,
       speedLagS: this.speeds.lagS - this.positions.lagS,
-      still: still || (speedMps < STILL_SPEED_MPS && Math.abs(this.along.valueMps2) < 0.3),
+      still:
+        still ||
+        (speedMps < STILL_SPEED_MPS && Math.abs(this.along.valueMps2) < STANDSTILL.idleMps2),
+      stoodSinceS: sinceS === null ? null : sinceS - STANDSTILL.steadyS,
       movedOffS: this.standstill.movedOffS,
     };
   }
@@ -169,7 +175,7 @@ export class InertialFilter {
     const { velocityMps, accelMps2 } = this.navigator;
     const travel: Vector = [velocityMps[0], velocityMps[1], 0];
     if (!ahead) {
-      const isPushed = levelLength(accelMps2) > 1;
+      const isPushed = levelLength(accelMps2) > G_METER.pushedMps2;
       return this.still && !isPushed
         ? [0, 0, 0]
         : unit(plusScaled(travel, [accelMps2[0], accelMps2[1], 0], this.still ? 1 : 0));
@@ -191,23 +197,10 @@ export class InertialFilter {
     const { sinceS } = this.standstill;
     const isCatchingUp =
       sinceS !== null && sinceS > this.startS && timeS - sinceS < GPS_AIDING.longestLagS;
-    const limitMps =
-      sinceS === null
-        ? GPS_AIDING.lostMps + (this.receiver.isRough ? GPS_AIDING.roughLostMps : 0)
-        : GPS_AIDING.lostWhileStillMps;
-    if (missMps < limitMps || isCatchingUp) {
-      this.disagreement = null;
-      return;
+    if (isCatchingUp) return this.disagreement.end();
+    if (this.disagreement.add(timeS, missMps, this.still, this.receiver.isRough)) {
+      this.disagreesWithGps = !this.tryToRejoin(timeS);
     }
-    this.disagreement ??= { sinceS: timeS, fixes: 0 };
-    this.disagreement.fixes += 1;
-    const patienceS = sinceS === null ? GPS_AIDING.lostS : GPS_AIDING.lostWhileStillS;
-    if (
-      this.disagreement.fixes < GPS_AIDING.lostFixes ||
-      timeS - this.disagreement.sinceS <= patienceS
-    )
-      return;
-    this.disagreesWithGps = !this.tryToRejoin(timeS);
   }
 
   /** The first time, takes GPS's word for the speed and keeps all else that has been learned. */
@@ -216,7 +209,7 @@ export class InertialFilter {
     const isRepeat = timeS - this.rejoinedS < ALIGNMENT.provenS;
     if (isRepeat || !ahead || this.reportedMps === null) return false;
     this.rejoinedS = timeS;
-    this.disagreement = null;
+    this.disagreement.end();
     this.standstill.sinceS = null;
     const { navigator } = this;
     const gainedMps = dot(

@@ -11,6 +11,11 @@ export class Receiver {
   readonly position = new NoiseLevel(GPS_AIDING.positionM);
   readonly drift = new NoiseLevel(GPS_AIDING.driftMPerRootS);
 
+  /** Leaves room for the lag to have been found wrongly. */
+  expectLag(meanS: number): void {
+    this.speedLag = { meanS, variance: GPS_AIDING.foundLagSigmaS ** 2 };
+  }
+
   expectRoughness(): void {
     if (this.isRough) return;
     this.isRough = true;

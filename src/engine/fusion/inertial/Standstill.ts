@@ -12,7 +12,7 @@ const AXES: Vector[] = [
   [0, 0, 1],
 ];
 
-export interface GpsReport {
+interface GpsReport {
   speedMps: number;
   /** How long it has said, since moving off, that the vehicle stands. Else negative. */
   stillForS: number;
@@ -54,7 +54,7 @@ export class Standstill {
   private lookForStop(motion: MotionWindow, speedMps: number, report: GpsReport): void {
     const { navigator } = this;
     if (report.stillForS > STANDSTILL.contradictedS) {
-      const steady = motion.steadyOver(STANDSTILL.reportedS);
+      const steady = motion.steadyOver(STANDSTILL.contradictedSteadyS);
       const pushMps2 = steady ? levelLength(navigator.accelerationOf(steady.forceMps2)) : 0;
       this.isContradicted =
         steady !== null &&
@@ -77,7 +77,8 @@ export class Standstill {
         navigator.varianceOf([[TILT, -GRAVITY_MPS2], ...inPhoneAxes(ACCEL_BIAS, attitude[1], -1)]) +
         motion.levelVariance / 5,
     );
-    const allowedMps = STILL_SPEED_MPS + this.allowedSigmas(speedMps, report) * speedSigmaMps;
+    const allowedMps =
+      STILL_SPEED_MPS + (this.mayHaveStopped(report) ? STANDSTILL.speedSigmas * speedSigmaMps : 0);
     const turnRateRadS = length(minus(steady.turnRateRadS, navigator.gyroBiasRadS));
     if (
       speedMps > allowedMps ||
@@ -97,22 +98,16 @@ export class Standstill {
     navigator.settle();
   }
 
-  /**
-   * How many of its own errors the speed may be from zero at a stop. A steady creep feels like a
-   * standstill, so GPS must say that it is one, or at least the vehicle must have slowed.
-   */
-  private allowedSigmas(speedMps: number, report: GpsReport): number {
+  /** A steady creep feels like a standstill, so the vehicle must have slowed, or GPS must insist. */
+  private mayHaveStopped(report: GpsReport): boolean {
+    if (report.stillForS >= STANDSTILL.slowingS) return true;
     const { history, timeS } = this.navigator;
     const earlier = steps(timeS - STANDSTILL.slowingS, timeS, STANDSTILL.steadyS).map((pastS) =>
       history.at(pastS),
     );
-    // Just after moving off, GPS is late in saying so.
-    const hasGained = speedMps - levelLength(earlier[0]) > STILL_SPEED_MPS;
-    if (report.stillForS >= (hasGained ? STANDSTILL.slowingS : 0)) return STANDSTILL.reportedSigmas;
     const fastest = cheapest(earlier, (velocity) => -levelLength(velocity));
     const lostMps = dot(minus(fastest, history.at(timeS)), unit(fastest));
-    const hasSlowed = lostMps > Math.max(STILL_SPEED_MPS, STANDSTILL.lostShare * report.speedMps);
-    return hasSlowed ? STANDSTILL.slowedSigmas : 0;
+    return lostMps > Math.max(STANDSTILL.leastLostMps, STANDSTILL.lostShare * report.speedMps);
   }
 
   private hold(motion: MotionWindow): void {

@@ -48,7 +48,7 @@ export function alignAtRest(
   };
 }
 
-export interface MovingStart {
+interface MovingStart {
   start: NavigatorStart;
   compass: Compass;
   lagS: number;

@@ -1,7 +1,8 @@
 import { STILL_SPEED_MPS } from '../../fusion/tuning';
 import { clamp } from '../../math/scalar';
 import { steadyCarrier } from './carrier';
-import { STATE } from './model';
+import { searchPositionLag } from './lagSearch';
+import { STATE, type Guess } from './model';
 import type { Onset } from './onset';
 import { tracePath } from './path';
 import { epochsOf, firstGuess, refine, type Pass, type Priors } from './refine';
@@ -25,7 +26,7 @@ export function fitGpsOnly(window: RunWindow): { pass: Pass; onset: Onset } | nu
   let accelMps2 = Math.max(
     seenMps2,
     (firstMps - still.roughSpeedMps) / (firstS - still.timeS),
-    0.3,
+    FIT.gentlestAccelMps2,
   );
 
   // The start lies before the first speed, and not long before the last fix that showed none.
@@ -39,24 +40,27 @@ export function fitGpsOnly(window: RunWindow): { pass: Pass; onset: Onset } | nu
   const path = tracePath(waypoints, earliestS - (direction > 0 ? LAG.longestS : 0));
   const endS = waypoints[waypoints.length - 1].timeS + (direction > 0 ? LAG.longestS : 0);
   const hasSpeeds = waypoints.some(({ speedMps }) => (speedMps ?? 0) > WINDOW.movingReportMps);
-  let pass: Pass | undefined;
-  for (let i = 0; i < FIT.gpsOnlyPasses; i++) {
-    if (pass) {
-      const errors = pass.smoothed.states[0];
-      accelMps2 = Math.max(0.3, accelMps2 + errors[STATE.accelMps2]);
-      startS = clamp(startS - errors[STATE.speedMps] / accelMps2, earliestS, firstS);
-    }
+  // Stale speeds are too few to pull the fit round from a wrong lag.
+  const positionLagS = window.repeatsSpeeds ? searchPositionLag(window, path) : 0;
+  const fitFrom = (guess?: Guess): Pass => {
     const carrier = steadyCarrier(startS, endS, accelMps2, riseS);
     const priors: Priors = {
       speedMps: [accelMps2 * (startS - middleS), (accelMps2 * spreadS) ** 2],
       accelMps2: [0, PRIOR.unknownAccelMps2 ** 2],
       positionLagS: hasSpeeds ? [-direction * LAG.typicalS, LAG.sigmaS ** 2] : [0, 0],
-      pathOffsetM: [0, 10 ** 2],
+      pathOffsetM: [0, PRIOR.pathOffsetM ** 2],
     };
     const problem = { window, path, carrier, epochsS: epochsOf(carrier) };
-    pass = refine(problem, pass?.guess ?? firstGuess(window, carrier, 0), priors);
+    return refine(problem, guess ?? { ...firstGuess(window, carrier, 0), positionLagS }, priors);
+  };
+  let pass = fitFrom();
+  for (let i = 1; i < FIT.gpsOnlyPasses; i++) {
+    const errors = pass.smoothed.states[0];
+    accelMps2 = Math.max(FIT.gentlestAccelMps2, accelMps2 + errors[STATE.accelMps2]);
+    startS = clamp(startS - errors[STATE.speedMps] / accelMps2, earliestS, firstS);
+    pass = fitFrom(pass.guess);
   }
-  const sigmaMps = Math.sqrt(pass!.smoothed.covariance(0, STATE.speedMps, STATE.speedMps));
-  const sigmaS = Math.hypot(sigmaMps / accelMps2, riseS / 2);
-  return { pass: pass!, onset: { timeS: startS, sigmaS } };
+  const sigmaMps = Math.sqrt(pass.smoothed.covariance(0, STATE.speedMps, STATE.speedMps));
+  const sigmaS = Math.hypot(sigmaMps / accelMps2, riseS / 2, staleS > 0 ? FIT.staleStartSigmaS : 0);
+  return { pass, onset: { timeS: startS, sigmaS } };
 }

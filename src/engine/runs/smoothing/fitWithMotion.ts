@@ -38,7 +38,7 @@ export function fitWithMotion(window: RunWindow): { pass: Pass; onset: Onset } |
     epochsS: epochsOf(carrier),
   };
   const priors: Priors = {
-    speedMps: [0, 0.01 ** 2],
+    speedMps: [0, PRIOR.restSpeedMps ** 2],
     accelMps2: [0, GRAVITY_MPS2 ** 2 * sensed.restTiltVariance],
     accelDriftMps3: [
       0,
@@ -48,7 +48,7 @@ export function fitWithMotion(window: RunWindow): { pass: Pass; onset: Onset } |
     speedLagS: [direction * LAG.typicalS, LAG.sigmaS ** 2],
     positionLagS: [0, LAG.sigmaS ** 2],
     smoothingShare: [0, 1],
-    pathOffsetM: [0, 10 ** 2],
+    pathOffsetM: [0, PRIOR.pathOffsetM ** 2],
     pitchShare: [PRIOR.pitchShare, PRIOR.pitchShareSigma ** 2],
   };
   const { lagS } = searchLag(window, carrier.speedMps);

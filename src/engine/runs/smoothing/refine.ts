@@ -16,7 +16,7 @@ export interface Pass {
 
 const NOISE_KINDS = Object.keys(NOISE) as NoiseKind[];
 
-export function expectedVariance(window: RunWindow, kind: NoiseKind): number {
+function expectedVariance(window: RunWindow, kind: NoiseKind): number {
   const isRepeating = kind === 'speed' && window.repeatsSpeeds;
   return (isRepeating ? FIT.repeatingSpeedSigmaMps : NOISE[kind].sigma) ** 2;
 }

@@ -6,7 +6,6 @@ import {
   length,
   meanVector,
   minus,
-  plus,
   plusScaled,
   scaled,
   turned,
@@ -16,8 +15,9 @@ import {
 } from '../../math/vector';
 import { GRAVITY_MPS2 } from '../../units';
 import { searchLag } from './lagSearch';
+import { steadyStretches } from './steadyStretches';
 import { LAG, REST, WINDOW } from './tuning';
-import { periodOf, type Jolt, type RunWindow } from './window';
+import type { Jolt, RunWindow } from './window';
 
 /** The standstill that a run leaves from, which says where "down" is. */
 export interface Rest {
@@ -74,8 +74,9 @@ function gpsVerdict({ waypoints, direction }: RunWindow, { rest, lagS }: Trial):
   const reportsMps = waypoints.flatMap(({ timeS, speedMps }) =>
     timeS - lagS > rest.fromS && timeS - lagS < rest.toS ? (speedMps ?? []) : [],
   );
+  if (reportsMps.length < 2) return null;
   if (median(reportsMps) < STILL_SPEED_MPS) return true;
-  if (reportsMps.length < 2 || Math.min(...reportsMps) < WINDOW.stillReportMps) return null;
+  if (Math.min(...reportsMps) < WINDOW.stillReportMps) return null;
   // A receiver that smooths its speed takes seconds to run down.
   const fallMps = direction * (reportsMps[0] - reportsMps[reportsMps.length - 1]);
   return fallMps > REST.runDownMps ? null : false;
@@ -135,48 +136,4 @@ function tryRest(window: RunWindow, jolts: Jolt[], [fromS, toS]: number[]): Tria
   );
   const slowedMps = slowingMps2 * REST.slowingS || 0;
   return { rest, wasFelt, slowedMps, ...searchLag(window, speed) };
-}
-
-/** The spans of time in which the mean force holds still. */
-function steadyStretches(jolts: Jolt[]): number[][] {
-  if (jolts.length < 4) return [];
-  const sums = [ZERO];
-  jolts.forEach((jolt, i) => sums.push(plus(sums[i], jolt.forceMps2)));
-  const meanOf = (from: number, to: number): Vector =>
-    scaled(minus(sums[to], sums[from]), 1 / (to - from));
-  const changes = jolts
-    .slice(1)
-    .map((jolt, i) => length(minus(jolt.forceMps2, jolts[i].forceMps2)));
-  const periodS = periodOf(jolts);
-  const block = Math.max(1, Math.round(REST.blockS / periodS));
-
-  const stretches: number[][] = [];
-  let first = 0;
-  for (let i = block; i + block <= jolts.length; i++) {
-    const from = Math.max(first, i - 8 * block);
-    if (i - first < block) continue;
-    const isEnd = i + block >= jolts.length;
-    // The median change between readings is 2.2 times one axis' noise.
-    const noiseMps2 = median(changes.slice(Math.max(0, i - 4 * block), i - 1)) / 2.2 || 0;
-    const limitMps2 = REST.steadyMps2 + 3.5 * noiseMps2 * Math.sqrt(1 / block + 1 / (i - from));
-    const isGap = jolts[i].timeS - jolts[i - 1].timeS > 2 * REST.blockS;
-    if (!isEnd && !isGap && length(minus(meanOf(i, i + block), meanOf(from, i))) < limitMps2)
-      continue;
-    // The change lies somewhere in the block ahead.
-    let last = i - 1;
-    const reference = meanOf(from, i);
-    const singleLimitMps2 = REST.steadyMps2 + 3 * noiseMps2;
-    while (
-      !isGap &&
-      last + 1 < Math.min(i + block, jolts.length) &&
-      length(minus(jolts[last + 1].forceMps2, reference)) < singleLimitMps2
-    ) {
-      last += 1;
-    }
-    if (jolts[last].timeS - jolts[first].timeS >= REST.shortestS) {
-      stretches.push([jolts[first].timeS, jolts[last].timeS]);
-    }
-    first = last + 2;
-  }
-  return stretches;
 }

@@ -1,4 +1,4 @@
-import { steps, valueAt, type Series } from '../../math/series';
+import { integral, steps, valueAt, type Series } from '../../math/series';
 import { RIPPLE } from './tuning';
 
 /**
@@ -12,10 +12,17 @@ export function rippleOn(speed: Series, variance: Series): Series {
   const speedsMps = timesS.map((timeS) => valueAt(speed, timeS));
   const variances = timesS.map((timeS) => valueAt(variance, timeS));
   const reaches = smoothReaches(speedsMps, variances);
-  return {
-    timesS,
-    values: reaches.map((reach, i) => speedsMps[i] - parabolaAt(speedsMps, i, reach)),
-  };
+  const missesMps = reaches.map((reach, i) => speedsMps[i] - parabolaAt(speedsMps, i, reach));
+  const squares = integral({ timesS, values: missesMps.map((missMps) => missMps ** 2) }).values;
+  // Misses beyond what vibration explains are the driver's doing, and stay.
+  const values = reaches.map((reach, i) => {
+    if (reach === 0) return 0;
+    const [from, to] = [i - reach, i + reach];
+    const explained = RIPPLE.varianceShare * (variances[to] - variances[from]);
+    const found = (squares[to] - squares[from]) / (timesS[to] - timesS[from]);
+    return missesMps[i] * Math.min(1, Math.min(explained, RIPPLE.largestMps ** 2) / found || 0);
+  });
+  return { timesS, values };
 }
 
 /** For each point, how many steps each way are free of any sudden change in acceleration. */

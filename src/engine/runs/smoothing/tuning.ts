@@ -25,6 +25,8 @@ export const LAG = {
   longestS: 2.5,
   typicalS: 0.6,
   sigmaS: 0.8,
+  searchStepS: 0.05,
+  searchedFixes: 15,
   /**
    * Most receivers stamp positions truly, a phone's clocks add a little, and some phones filter
    * positions as they do speeds. The fit weighs the three by the evidence.
@@ -59,6 +61,7 @@ export const REST = {
   misfitSlackMps: 0.5,
   /** The slowing that leads into a standstill is summed over this long. */
   slowingS: 1.5,
+  /** Reported speeds that fall by this much are still catching up with a stop. */
   runDownMps: 0.7,
   /** The onset is sought before the speed passes this. */
   underWayMps: 0.4,
@@ -87,6 +90,9 @@ export const PRIOR = {
   pitchShare: 0.035,
   pitchShareSigma: 0.035,
   unknownAccelMps2: 3,
+  restSpeedMps: 0.01,
+  /** Of the first position along the path. */
+  pathOffsetM: 10,
 };
 
 /**
@@ -113,9 +119,11 @@ export const FIT = {
   repeatingDoublesMps2: 3,
   /** And its zero may last this long into a launch. */
   longestStaleS: 3,
+  staleStartSigmaS: 0.15,
   /** How long the lasting part of a GPS speed's error lasts. */
   speedErrorS: 2,
 
+  gentlestAccelMps2: 0.3,
   epochs: 120,
   shortestEpochS: 0.1,
   pitchEveryS: 0.5,
@@ -144,4 +152,7 @@ export const RIPPLE = {
   /** A bend is sudden when it passes this jerk by this many noise levels. */
   smoothJerkMps3: 0.3,
   bendSigmas: 3.5,
+  /** How much of a random walk's variance a parabola may leave, and the most that is ever ripple. */
+  varianceShare: 0.05,
+  largestMps: 0.08,
 };

@@ -47,7 +47,7 @@ export interface StandstillHint {
   isSensed: boolean;
 }
 
-export interface WindowRequest {
+interface WindowRequest {
   direction: 1 | -1;
   /** The run is the last to reach this speed on its side of the standstill. */
   reachesMps: number;
