@@ -108,6 +108,10 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         { selector: `Literal[value=${COLOUR}]`, message: 'Colours belong in theme/.' },
+        {
+          selector: 'CallExpression[callee.property.name=/^(toSorted|groupBy|fromAsync)$/]',
+          message: 'Hermes lacks this, so it would pass every test and crash on a phone.',
+        },
       ],
     },
   },
