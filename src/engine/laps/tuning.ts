@@ -169,6 +169,8 @@ export const LAPS = {
   lookAheadM: 35,
   /** Travel along the outline that proves a return to it. A crossover is shorter. */
   rejoinM: 30,
+  /** A dropout is driven at no more than this many times the speed at its ends. */
+  blindPaceFactor: 3,
   /** More than the tightest line through a hairpin gains. */
   shortCutM: 25,
   /** More than running wide or a spin adds. */

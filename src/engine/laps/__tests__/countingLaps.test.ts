@@ -96,6 +96,14 @@ describe.each(['circuit', 'kart'] as const)('counting laps of a %s', (kind) => {
     expectLaps(result, ['bad_gps', 'bad_gps', null]);
   });
 
+  it.each([18, 23, 28, 33])(
+    'keeps and labels both laps when %d s are lost at the line',
+    (lostS) => {
+      const lost = missingFixes({ fromS: lineS - 0.6 * lostS, toS: lineS + 0.4 * lostS });
+      expect(drive({ course }, [lost]).flaws).toEqual(['bad_gps', 'bad_gps', null]);
+    },
+  );
+
   it('labels poor accuracy at the line', () => {
     const result = drive({ course }, [poorAccuracy({ fromS: lineS - 5, toS: lineS + 5 }, 25)]);
     expectLaps(result, ['bad_gps', 'bad_gps', null]);

@@ -8,16 +8,13 @@ import { LapSheet } from './LapSheet';
 export class Candidate {
   readonly sheet: LapSheet;
 
-  /**
-   * `known` is the saved course that it is, if any. `lapWeight` is what each lap of it counts for,
-   * and `findingLaps` how many laps the loop that found it counts for.
-   */
   constructor(
     readonly counter: LapCounter,
     path: Path,
+    /** The saved course that it is, if any. */
     readonly known: Course | null,
-    private readonly lapWeight: number,
-    private readonly findingLaps: number,
+    /** The loop that found it: what it counts for, in laps, and how long it took. */
+    private readonly finding = { laps: 0, timeS: 0 },
   ) {
     // A new course's lap 1 went on finding it.
     this.sheet = new LapSheet(counter.laps, path, known ? 1 : 2);
@@ -26,7 +23,7 @@ export class Candidate {
   /** How much of the drive it accounts for. Zero until it can be shown. */
   get evidence(): number {
     const { cleanLaps, laps } = this.counter;
-    if (!this.known) return this.lapWeight * (cleanLaps + this.findingLaps);
+    if (!this.known) return this.lapWeight * (cleanLaps + this.finding.laps);
     if (cleanLaps > 0) return this.lapWeight * (cleanLaps + COURSE.knownBonusLaps);
     return laps.length > 0 ? Number.MIN_VALUE : 0;
   }
@@ -41,5 +38,12 @@ export class Candidate {
     // Saved layouts that share a start line: the one that has been kept to for longest.
     const longerM = leader.counter.follower.followedSinceM - this.counter.follower.followedSinceM;
     return lead > 0 || (lead === 0 && longerM > LAPS.detourM);
+  }
+
+  /** What each lap counts for. A slow out-lap says nothing of the pace once a quicker one is done. */
+  private get lapWeight(): number {
+    const { lengthM } = this.counter.layout.outline;
+    const quickestS = Math.min(this.finding.timeS, (this.sheet.best?.timeMs ?? Infinity) / 1000);
+    return lengthM * Math.min(1, lengthM / quickestS / COURSE.racingMps);
   }
 }

@@ -75,7 +75,7 @@ export class CourseSearch {
       const line = positionOf(known.sfLine.lat1, known.sfLine.lon1, this.plane);
       if (distanceBetween(line, point) > known.lengthM / 2 + COURSE.minLengthM) return true;
       const counter = new LapCounter(layoutFrom(known, this.plane), this.trail, false);
-      this.candidates.push(new Candidate(counter, this.path, known, known.lengthM, 0));
+      this.candidates.push(new Candidate(counter, this.path, known));
       return false;
     });
   }
@@ -97,13 +97,11 @@ export class CourseSearch {
     counter.follower.followedSinceM = from.distanceM;
     for (let i = start + 1; i <= trail.lastIndex; i++) counter.advance(i);
 
-    const pace = Math.min(1, lengthM / (to.timeS - from.timeS) / COURSE.racingMps);
-    const findingLaps = Math.min(
-      this.worthOf(loop, counter),
-      draft ? worthOfRevision(draft, loop) : 1,
-    );
+    const laps = Math.min(this.worthOf(loop, counter), draft ? worthOfRevision(draft, loop) : 1);
     this.makeRoom();
-    this.candidates.push(new Candidate(counter, this.path, null, lengthM * pace, findingLaps));
+    this.candidates.push(
+      new Candidate(counter, this.path, null, { laps, timeS: to.timeS - from.timeS }),
+    );
   }
 
   private worthOf({ first, last }: Loop, { layout }: LapCounter): number {

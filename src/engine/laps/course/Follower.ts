@@ -1,5 +1,5 @@
 import { rightOf } from '../geometry';
-import { LAPS } from '../tuning';
+import { COURSE, LAPS } from '../tuning';
 import type { Outline } from './Outline';
 import type { TrailPoint } from './Trail';
 
@@ -76,7 +76,15 @@ export class Follower {
       const { lengthM } = outline;
       const forwardM = (lapProgressM - match.lapProgressM + 2 * lengthM) % lengthM;
       const backM = lengthM - forwardM;
-      const wentBack = backM < (this.wasBlind ? 0 : Math.min(forwardM, drivenM)) + LAPS.lookBackM;
+      // A dropout may hide most of a lap, unless it was too short for that.
+      const fastestMps = Math.max(point.speedMps, match.point.speedMps, COURSE.racingMps);
+      const reachM = LAPS.blindPaceFactor * fastestMps * (point.timeS - match.point.timeS);
+      const mostBackM = !this.wasBlind
+        ? Math.min(forwardM, drivenM)
+        : forwardM > reachM
+          ? forwardM
+          : 0;
+      const wentBack = backM < mostBackM + LAPS.lookBackM;
       const gainM = wentBack ? -backM : forwardM;
       this.progressM += gainM;
       this.hasDetoured = !this.wasBlind && this.awayM > LAPS.detourM;

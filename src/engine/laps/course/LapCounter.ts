@@ -19,6 +19,8 @@ interface Crossing {
   timeS: number;
   /** The first trail point past the line. */
   trailIndex: number;
+  /** Whether the pass was not seen, and its time only shared out between the places that were. */
+  isGuessed: boolean;
 }
 
 /** A lap from its start. The next one's start is its end. */
@@ -133,48 +135,46 @@ export class LapCounter {
     return isDue && !this.crossingWithin(HALF_WIDTH_M, trailIndex);
   }
 
-  private crossingWithin(reachM: number, trailIndex: number): Crossing | null {
+  private crossingWithin(
+    reachM: number,
+    trailIndex: number,
+  ): Pick<Crossing, 'timeS' | 'trailIndex'> | null {
     const { trail } = this;
     const line = this.layout.lines[this.nextLine];
     for (let i = Math.max(this.seenIndex, trail.firstIndex) + 1; i <= trailIndex; i++) {
       const share = crossingShare(line, trail.at(i - 1), trail.at(i), reachM);
-      if (share !== null)
-        return {
-          line,
-          timeS: lerp(trail.at(i - 1).timeS, trail.at(i).timeS, share),
-          trailIndex: i,
-        };
+      if (share === null) continue;
+      return { timeS: lerp(trail.at(i - 1).timeS, trail.at(i).timeS, share), trailIndex: i };
     }
     return null;
   }
 
   private passesNextLine(trailIndex: number): boolean {
-    const { follower, seenIndex, seenProgressM, pastDueM } = this;
+    const { follower, trail, seenIndex, seenProgressM, pastDueM } = this;
     if (pastDueM < -LAPS.lineWindowM) return false;
     const isStartLine = this.nextLine === 0;
-    const crossing = this.crossingWithin(
-      isStartLine && this.isPitting ? HALF_WIDTH_M : LAPS.lineReachM,
-      trailIndex,
-    );
+    const unseen = trail.between(seenIndex + 1, trailIndex - 1);
+    const wasBlind = unseen.some((point) => point.isBlind);
+    // After a dropout, a pass beside the line may be on another leg altogether.
+    const isStrict = wasBlind || (isStartLine && this.isPitting);
+    const crossing = this.crossingWithin(isStrict ? HALF_WIDTH_M : LAPS.lineReachM, trailIndex);
     if (crossing) {
       this.pass(crossing.timeS, crossing.trailIndex);
       return true;
     }
-    const { trail } = this;
-    const unseen = trail.between(seenIndex + 1, trailIndex - 1);
     if (pastDueM < (unseen.length > 0 ? 0 : LAPS.lineWindowM)) return false;
-    if (isStartLine && !unseen.some((point) => point.isBlind)) {
+    if (isStartLine && !wasBlind) {
       // The line was bypassed, so the lap runs on until it is next crossed.
       this.mark('detour');
       this.circuits++;
       return true;
     }
     const share = clamp(1 - pastDueM / (follower.progressM - seenProgressM), 0, 1);
-    this.pass(lerp(trail.at(seenIndex).timeS, trail.at(trailIndex).timeS, share), trailIndex);
+    this.pass(lerp(trail.at(seenIndex).timeS, trail.at(trailIndex).timeS, share), trailIndex, true);
     return true;
   }
 
-  private pass(timeS: number, trailIndex: number): void {
+  private pass(timeS: number, trailIndex: number, isGuessed = false): void {
     const { laps, nextLine } = this;
     const lap = laps[laps.length - 1];
     const latestS = lap?.crossings[lap.crossings.length - 1].timeS ?? timeS;
@@ -182,6 +182,7 @@ export class LapCounter {
       line: this.layout.lines[nextLine],
       timeS: Math.max(timeS, latestS),
       trailIndex,
+      isGuessed,
     };
     if (nextLine > 0) lap.crossings.push(crossing);
     else {

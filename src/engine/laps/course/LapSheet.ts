@@ -101,7 +101,8 @@ export class LapSheet {
     const { crossings, flaw: routeFlaw } = this.counted[position];
     const [startS, endS] = [this.startOf(position), this.startOf(position + 1)];
     // Bad GPS can fake a route but not a stop. A long way round is most often the pit lane.
-    const isBadGps = routeFlaw !== 'pit_stop' && hasBadGps(this.path, startS, endS);
+    const isGuessed = crossings[0].isGuessed || this.counted[position + 1].crossings[0].isGuessed;
+    const isBadGps = routeFlaw !== 'pit_stop' && (isGuessed || hasBadGps(this.path, startS, endS));
     const flaw = isBadGps ? 'bad_gps' : routeFlaw === 'detour' ? 'pit_stop' : routeFlaw;
     return {
       index: this.indexOf(position),

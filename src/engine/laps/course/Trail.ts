@@ -61,7 +61,8 @@ export class Trail {
       const point = this.path.at(this.cursorS);
       const stepM = last ? distanceBetween(last, point) : 0;
       const isSlow = point.speedMps < LAPS.stopMps;
-      const isDue = !isSlow && (!last || stepM > 0.8 * COURSE.spacingM);
+      const opensDropout = point.isBlind && !point.isStopped && !last?.isBlind;
+      const isDue = opensDropout || (!isSlow && (!last || stepM > 0.8 * COURSE.spacingM));
       const remainingM = isDue || isSlow ? COURSE.spacingM : COURSE.spacingM - stepM;
       this.cursorS += Math.min(MAX_STEP_S, remainingM / point.speedMps);
       this.hasStopped ||= point.isStopped;

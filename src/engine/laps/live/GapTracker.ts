@@ -6,7 +6,7 @@ import {
   type Position,
   type TimedPosition,
 } from '../geometry';
-import { poseOf, type Knot } from '../path/Knot';
+import { poseOf, speedOf, type Knot } from '../path/Knot';
 import type { Path, Span } from '../path/Path';
 import { GAP, LAPS } from '../tuning';
 
@@ -87,7 +87,7 @@ export class GapTracker {
     const earlierTrend = (-seenLossS - gapChangeS(earlier)) / (before.timeS - earlier.timeS);
     const foreseenLossS = carriedOnS(earlierTrend, stepS);
     // A noisy newest fix is weighed against how the gap was going, unless the change is plainly real.
-    const speedMps = Math.max(LAPS.stopMps, Math.hypot(knot.eastMps, knot.northMps));
+    const speedMps = Math.max(LAPS.stopMps, speedOf(knot));
     const noiseVariance = (knot.stepErrorM / speedMps) ** 2;
     const missVariance = (seenLossS - foreseenLossS) ** 2;
     const excess = Math.min(missVariance - noiseVariance, GAP.maxSurpriseS ** 2) / stepS ** 2;

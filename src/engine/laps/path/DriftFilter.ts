@@ -10,7 +10,7 @@ import {
   type Observation,
 } from './DriftEstimate';
 import { jumpAt } from './jumpAt';
-import { poseOf, type Knot } from './Knot';
+import { poseOf, speedOf, type Knot } from './Knot';
 import type { Odometry } from './Odometry';
 import type { Receiver } from './Receiver';
 
@@ -130,7 +130,7 @@ export class DriftFilter {
 
     knot.eastM = estimate.state[EAST];
     knot.northM = estimate.state[NORTH];
-    const isMoving = Math.hypot(knot.eastMps, knot.northMps) > FIXES.movingMps;
+    const isMoving = speedOf(knot) > FIXES.movingMps;
     const road = this.receiver.driftShare > 0 && isMoving ? this.road?.beside(poseOf(knot)) : null;
     if (road) estimate.observeRoad(road);
   }

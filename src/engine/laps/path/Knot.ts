@@ -26,6 +26,8 @@ export const knotAt = ({ timeS, eastM, northM }: TimedPosition): Knot => ({
   jump: null,
 });
 
+export const speedOf = (knot: Knot): number => Math.hypot(knot.eastMps, knot.northMps);
+
 export const poseOf = (knot: Knot): Pose => poseAlong(knot, knot.eastMps, knot.northMps);
 
 /** Replaces a wild velocity with the one that the knots on either side show. */

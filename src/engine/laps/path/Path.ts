@@ -1,6 +1,6 @@
-import { aheadOf, type Pose } from '../geometry';
+import { aheadOf, distanceBetween, type Pose } from '../geometry';
 import { LAPS, PATH } from '../tuning';
-import { checkVelocity, type Knot } from './Knot';
+import { checkVelocity, speedOf, type Knot } from './Knot';
 import { TimeIndex } from './TimeIndex';
 
 export interface PathPoint extends Pose {
@@ -18,6 +18,14 @@ export interface Span {
 
 const NEWTON_STEPS = 6;
 const NEWTON_TOLERANCE_S = 0.002;
+
+/** A wild speed can fake a stop, and so can a dropout that ends close to where it began. */
+function mayHoldStop(from: Knot, to: Knot, isBlind: boolean): boolean {
+  const leastMps = isBlind
+    ? Math.min(speedOf(from), speedOf(to))
+    : distanceBetween(from, to) / (to.timeS - from.timeS);
+  return leastMps < LAPS.stopChordMps;
+}
 
 /** Where the vehicle was at any time that a lap may still need. */
 export class Path {
@@ -92,7 +100,7 @@ export class Path {
       towardNorth: speedMps > 0 ? northMps / speedMps : 1,
       speedMps,
       isBlind,
-      isStopped: speedMps < LAPS.stopMps && Math.hypot(chordEast, chordNorth) < LAPS.stopChordMps,
+      isStopped: speedMps < LAPS.stopMps && mayHoldStop(from, to, isBlind),
     };
   }
 

@@ -1,12 +1,13 @@
 import { clamp } from '../../math/scalar';
 import { alignment, distanceBetween } from '../geometry';
 import { FIXES, LAPS } from '../tuning';
-import { poseOf, type Knot } from './Knot';
+import { poseOf, speedOf, type Knot } from './Knot';
 import type { Path } from './Path';
 
 /** A jump as long as a second's travel may be the clock's, which spoils the lap wherever it is. */
-function isLongJump({ jump, eastMps, northMps }: Knot): boolean {
-  const longM = Math.max(FIXES.wildMarginM, LAPS.clockJumpS * Math.hypot(eastMps, northMps));
+function isLongJump(knot: Knot): boolean {
+  const { jump } = knot;
+  const longM = Math.max(FIXES.wildMarginM, LAPS.clockJumpS * speedOf(knot));
   return jump !== null && Math.hypot(jump.eastM, jump.northM) > longM;
 }
 
