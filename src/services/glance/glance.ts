@@ -32,11 +32,6 @@ const PHASE_WORDS: Record<Phase, string> = {
   recording: 'Recording',
 };
 
-function stateOf(frame: LiveFrame | null, { source, isPaused }: RecorderStatus): string {
-  if (!source) return 'GPS is off';
-  return isPaused ? 'Stopped' : PHASE_WORDS[frame?.phase ?? 'waiting_for_gps'];
-}
-
 function figureOf({ run, lap, timeS }: LiveFrame, drive: ActiveDrive, units: Units): Figure {
   // First, since even the drive's plain clock would give the time away.
   if (drive.withheld) return HIDDEN_TIME;
@@ -51,7 +46,7 @@ function figureOf({ run, lap, timeS }: LiveFrame, drive: ActiveDrive, units: Uni
 }
 
 export function glanceOf(frame: LiveFrame | null, status: RecorderStatus, units: Units): Glance {
-  const state = stateOf(frame, status);
+  const state = status.source ? PHASE_WORDS[frame?.phase ?? 'waiting_for_gps'] : 'GPS is off';
   const speedMps = frame?.speedMps ?? null;
   return {
     state: status.source === 'demo' ? `Demo: ${state}` : state,

@@ -30,7 +30,6 @@ const IDLE: RecorderStatus = {
   demoMode: null,
   demoSpeed: 1,
   drive: null,
-  isPaused: false,
   lastFinished: null,
   saveError: null,
   sourceError: null,
@@ -78,10 +77,7 @@ export class DriveRecorder implements Recorder {
   readonly startPhone = ({ motion }: { motion: boolean }): void => {
     if (this.phoneRequest?.motion === motion) return;
     this.stopPhone();
-    const unsubscribe = this.phone.foreground.subscribe(() => {
-      if (this.phone.foreground.isActive()) this.turn?.session?.resume();
-      this.syncPhone();
-    });
+    const unsubscribe = this.phone.foreground.subscribe(() => this.syncPhone());
     this.phoneRequest = { motion, unsubscribe };
     this.syncPhone();
   };
@@ -142,11 +138,6 @@ export class DriveRecorder implements Recorder {
     }
   };
 
-  readonly stopDriveRemotely = (): void => {
-    if (this.turn?.origin !== 'phone' || this.phone.foreground.isActive()) this.stopDrive();
-    else this.turn.session?.pause();
-  };
-
   /** Throws away the drive in progress, and all memory of earlier ones. */
   discardDrives(): void {
     if (this.turn) this.giveBack(this.turn, 'discard');
@@ -193,9 +184,9 @@ export class DriveRecorder implements Recorder {
     return source.run(session, turn.abort.signal);
   }
 
-  private publish({ drive, isPaused, lastFinished, frame }: Session): void {
+  private publish({ drive, lastFinished, frame }: Session): void {
     const { turn } = this;
-    this.setStatus({ drive, isPaused, lastFinished: lastFinished ?? this.status.lastFinished });
+    this.setStatus({ drive, lastFinished: lastFinished ?? this.status.lastFinished });
     // A status listener may have ended the turn.
     if (this.turn === turn) this.setFrame(frame);
   }

@@ -45,8 +45,6 @@ export class Session implements ReadingSink {
   frame: LiveFrame | null = null;
   lastFinished: DriveDetail | null = null;
   finishedCount = 0;
-  /** While set, no drive starts by itself. */
-  isPaused = false;
 
   private readonly engine: Engine;
   private recording: Recording | null = null;
@@ -84,7 +82,7 @@ export class Session implements ReadingSink {
       const reading = this.origin === 'file' ? raw : roundReading(raw);
       this.recording?.draft.addReading(reading);
       this.engine.push(reading);
-      this.steerEngine();
+      this.applyWaitingOptions();
     }
     this.saveIfDue(readings[readings.length - 1].timeS);
     this.onChange();
@@ -108,21 +106,11 @@ export class Session implements ReadingSink {
   }
 
   startDrive(): void {
-    this.isPaused = false;
     this.command(() => this.engine.startDrive());
   }
 
   finishDrive(): void {
     this.command(() => this.engine.finish());
-  }
-
-  pause(): void {
-    this.isPaused = true;
-    this.finishDrive();
-  }
-
-  resume(): void {
-    if (this.isPaused) this.command(() => (this.isPaused = false));
   }
 
   calibrate(): void {
@@ -152,7 +140,7 @@ export class Session implements ReadingSink {
   private command(action: () => void): void {
     if (this.isClosed) return;
     action();
-    this.steerEngine();
+    this.applyWaitingOptions();
     this.onChange();
   }
 
@@ -160,12 +148,6 @@ export class Session implements ReadingSink {
     const { courses } = this.pipeline;
     this.coursesRevision = courses.revision;
     return { ...optionsOf(this.settings), knownCourses: courses.for(this.origin) };
-  }
-
-  /** What can't be done from inside one of the engine's own events. */
-  private steerEngine(): void {
-    if (this.isPaused) this.engine.finish();
-    this.applyWaitingOptions();
   }
 
   /** Configuring the engine ends its drive, so it waits until there is none. */
@@ -205,7 +187,7 @@ export class Session implements ReadingSink {
         this.frame = shownFrame(event.frame, this.access);
         return;
       case 'driveStarted':
-        return this.isPaused ? undefined : this.beginDrive(event.startS, event.leadIn);
+        return this.beginDrive(event.startS, event.leadIn);
       case 'sample':
         return this.addSample(event.sample);
       case 'lapsChanged':

@@ -34,8 +34,6 @@ export interface RecorderStatus {
   /** How many times faster than life a demo plays. */
   demoSpeed: number;
   drive: ActiveDrive | null;
-  /** GPS is on, but no drive starts until `startDrive` or a return to the app. */
-  isPaused: boolean;
   /** New each time a drive ends, or a file's last drive has. Its vehicle and track are unnamed. */
   lastFinished: DriveDetail | null;
   /** Why drives are not reaching storage. Timing goes on, and the write is tried again. */
@@ -75,8 +73,6 @@ export interface Recorder {
   startDrive(): void;
   /** The Stop button: ends and saves the drive, and ends a demo or the opening of a file. */
   stopDrive(): void;
-  /** Stop, from afar. A locked phone can't turn GPS back on, so it pauses and keeps it on standby. */
-  stopDriveRemotely(): void;
   calibrate(): void;
   /** The present on the readings' clock. Null before the first reading. */
   nowS(): number | null;

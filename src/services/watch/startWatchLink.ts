@@ -12,7 +12,7 @@ const COMMAND_LIFE_MS = 10_000;
 function carryOut(type: WatchCommand['type'], recorder: Recorder): string {
   const { drive, source } = recorder.getStatus();
   if (type === 'stop') {
-    if (drive) recorder.stopDriveRemotely();
+    if (drive) recorder.stopDrive();
     return '';
   }
   if (drive) return '';
