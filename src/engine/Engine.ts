@@ -126,7 +126,9 @@ export class Engine {
     const estimate = this.fusion.estimate(timeS);
     const gpsQuality = gpsQualityAt(timeS, this.lastFix);
     const hAccM = this.lastFix?.hAccM ?? null;
-    const armed = this.arming.update(timeS, gpsQuality === 'none' ? null : estimate);
+    // Fixes may only be late, and the motion readings know a standstill without them.
+    const isKnown = gpsQuality !== 'none' || estimate?.usesMotion;
+    const armed = this.arming.update(timeS, isKnown ? estimate : null);
     const progress = estimate ? this.tracker.step(estimate, armed) : NO_PROGRESS;
     if (estimate) this.report.addSample(estimate, hAccM);
 

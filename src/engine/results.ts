@@ -20,7 +20,8 @@ export type InvalidReason =
   | 'clock_jump'
   | 'no_gps_speed'
   | 'sensors_disagree'
-  | 'unclear_start';
+  | 'unclear_start'
+  | 'unclear_stop';
 
 /** Labelled like "0–40 mph" or "100–200 km/h". A run carries the splits of both units. */
 export interface Split {

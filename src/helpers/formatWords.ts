@@ -34,6 +34,8 @@ export const INVALID_REASON_TEXTS: Record<InvalidReason, string> = {
   no_gps_speed: 'GPS reported no speed.',
   sensors_disagree: 'The motion sensors and GPS disagreed. Check that the holder is firm.',
   unclear_start: 'The moment of the start was unclear. Stand still before you launch.',
+  unclear_stop:
+    'The stop was unclear. Brake from well above the entry speed, then stand still for two seconds.',
 };
 
 export const LAP_FLAW_NAMES: Record<LapFlaw, string> = {

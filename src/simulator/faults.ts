@@ -1,5 +1,5 @@
 import { LocalPlane } from '@/engine/math/LocalPlane';
-import type { Fix, Reading } from '@/engine/readings';
+import type { Fix, Motion, Reading } from '@/engine/readings';
 import { RAD_PER_DEG } from '@/engine/units';
 
 import { Random } from './Random';
@@ -65,6 +65,44 @@ function moved(fix: Fix, distanceM: number): Fix {
 
 export const repeatedFixes = (span: Span = {}): Fault =>
   replacing('fix', span, (fix) => [fix, { ...fix }]);
+
+/** The last fix is written again with each motion reading's time. */
+export const restampedFixes: Fault = (readings) => {
+  let last: Fix | null = null;
+  return readings.flatMap((reading): Reading[] => {
+    if (reading.kind === 'motion')
+      return last ? [reading, { ...last, timeS: reading.timeS }] : [reading];
+    last = reading;
+    return [];
+  });
+};
+
+/** One reading of this kind comes twice, the second time dated `byS` ahead. */
+export const strayTimestamp =
+  (kind: Reading['kind'], atS: number, byS: number): Fault =>
+  (readings) => {
+    const stray = readings.find((reading) => reading.kind === kind && reading.timeS >= atS);
+    return readings.flatMap((reading) =>
+      reading === stray ? [reading, { ...reading, timeS: reading.timeS + byS }] : reading,
+    );
+  };
+
+/** Something strikes the phone, for one reading at 20 Hz. */
+export const knock = (atS: number, mps2 = 12): Fault =>
+  replacing('motion', { fromS: atS, toS: atS + 0.045 }, (motion) => ({
+    ...motion,
+    ax: motion.ax + mps2,
+  }));
+
+/** The motion sensors keep giving the span's first values. */
+export const frozenMotion =
+  (span: Span): Fault =>
+  (readings) => {
+    let first: Motion | undefined;
+    return replacing('motion', span, (motion) => ({ ...(first ??= motion), timeS: motion.timeS }))(
+      readings,
+    );
+  };
 
 export const lateFixes = (byS: number, span: Span = {}): Fault =>
   delaying(span, (fix) => fix.timeS + byS);

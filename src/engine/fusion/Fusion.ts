@@ -44,7 +44,7 @@ export class Fusion {
   }
 
   addMotion(step: MotionStep): void {
-    if (step.durationS > MOTION.longestGapS) this.calibrate();
+    if (step.durationS > MOTION.longestBridgeS) this.calibrate();
     this.motion.add(step);
     if (this.filter) this.filter.addMotion(step, this.mode);
     else this.tryStartAtRest(step.timeS);

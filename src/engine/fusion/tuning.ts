@@ -46,8 +46,10 @@ export const PEAKS = {
 };
 
 export const MOTION = {
-  /** After a longer silence the gyroscope has lost track of the tilt. */
+  /** After a longer silence GPS stands in. */
   longestGapS: 0.7,
+  /** After a longer one still, the gyroscope has lost track of the tilt. */
+  longestBridgeS: 2,
   /** Enough steps to find the attitude from while driving. */
   keptS: 9,
   /** Share of a new step in the running noise levels. */
@@ -100,6 +102,11 @@ export const NAVIGATOR = {
   accelErrorShare: 0.006, // √s
   turnErrorShare: 0.002, // √s
   lagWalk: 0.002, // s/√s
+  /** What may go on unseen in a silence of the motion sensors, past its first moment. */
+  seenS: 0.3,
+  unseenMps2: 1.5,
+  unseenTiltRadS: 0.03,
+  unseenYawRadS: 0.15,
   /** Past velocities kept as states, so that a late speed corrects the time it was true at. */
   snapshots: 5,
   snapshotEveryS: 0.6,

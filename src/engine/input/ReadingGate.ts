@@ -41,6 +41,7 @@ export class ReadingGate {
   expectsNoPause = false;
   private readonly offsetsS = { fix: 0, motion: 0 };
   private readonly speeds = new StuckSpeedScreen();
+  private lastOfferedFix: Fix | null = null;
   private lastMotionS = -Infinity;
   /** In time order. */
   private fixes: Fix[] = [];
@@ -54,13 +55,15 @@ export class ReadingGate {
     const clean = raw.kind === 'fix' ? cleanFix(raw) : isUsable(raw) ? raw : null;
     if (!clean) return null;
     let reading = this.shifted(clean);
-    if (this.isRepeat(reading)) return null;
-    if (this.isOffClock(reading)) {
-      // One stray timestamp is dropped. A second in a row means that the clock has jumped.
-      if (!this.hadStray[raw.kind]) {
-        this.hadStray[raw.kind] = true;
-        return null;
-      }
+    if (this.isRepeat(reading) || (reading.kind === 'fix' && this.isRestamped(reading)))
+      return null;
+    // One stray timestamp is dropped. A second in a row means a pause, or that the clock has jumped.
+    const isOffClock = this.isOffClock(reading);
+    if ((isOffClock || this.leapsAhead(reading)) && !this.hadStray[raw.kind]) {
+      this.hadStray[raw.kind] = true;
+      return null;
+    }
+    if (isOffClock) {
       this.rejoin(clean);
       reading = this.shifted(clean);
     }
@@ -98,11 +101,31 @@ export class ReadingGate {
     );
   }
 
+  /** Some loggers write the last fix again, with a new time, until the next one comes. */
+  private isRestamped(fix: Fix): boolean {
+    const last = this.lastOfferedFix;
+    this.lastOfferedFix = fix;
+    if (fix.lat !== last?.lat || fix.lon !== last.lon || fix.speedMps !== last.speedMps)
+      return false;
+    if (Math.abs(fix.timeS - last.timeS) > CLOCK.restampedWithinS) return false;
+    // A parked receiver may truly say the same, so one a second gets through.
+    return (
+      (fix.speedMps ?? 0) > CLOCK.restampedAboveMps ||
+      fix.timeS - this.lastFixS < CLOCK.parkedPeriodS
+    );
+  }
+
   private isOffClock({ kind, timeS }: CleanReading): boolean {
     if (this.expectsNoPause && timeS > this.nowS + CLOCK.longestPauseS) return true;
     if (kind === 'motion') return timeS < this.lastMotionS || timeS < this.nowS - CLOCK.motionLateS;
     if (timeS < this.nowS - CLOCK.fixLateS) return true;
     return timeS < this.lastFixS && !this.fillsHole(timeS);
+  }
+
+  /** Only flowing motion readings tell the present closely enough to see this. */
+  private leapsAhead({ timeS }: CleanReading): boolean {
+    const hasMotion = this.nowS - this.lastMotionS < CLOCK.motionDisorderS;
+    return hasMotion && timeS > this.nowS + CLOCK.motionLateS;
   }
 
   private fillsHole(timeS: number): boolean {

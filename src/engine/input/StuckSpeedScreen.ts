@@ -1,6 +1,14 @@
-import { LocalPlane } from '../math/LocalPlane';
 import type { Fix } from '../readings';
+import { chordSpeedMps } from './chord';
 import { STUCK_SPEED } from './tuning';
+
+/** A zero straight after a high speed, while the positions go on at speed. No lag explains that. */
+function isFalseZero(before: Fix, fix: Fix): boolean {
+  const beforeMps = before.speedMps ?? 0;
+  if (fix.speedMps !== 0 || beforeMps < STUCK_SPEED.falseZeroMps) return false;
+  const seenMps = chordSpeedMps(before, fix);
+  return seenMps > STUCK_SPEED.falseZeroMps && seenMps < beforeMps + STUCK_SPEED.mostGainedMps;
+}
 
 /**
  * Android gives an unknown speed as zero, and a receiver can freeze on its last one. Such a speed
@@ -15,13 +23,11 @@ export class StuckSpeedScreen {
   screen(fix: Fix): Fix {
     const { base } = this;
     if (base?.speedMps !== fix.speedMps || fix.speedMps === null) {
+      this.isStuck = base !== null && isFalseZero(base, fix);
       this.base = fix;
       this.agreedS = fix.timeS;
-      this.isStuck = false;
     } else if (fix.timeS - base.timeS >= STUCK_SPEED.chordS) {
-      const plane = new LocalPlane(base.lat, base.lon);
-      const chordM = Math.hypot(plane.eastM(fix.lon), plane.northM(fix.lat));
-      const missMps = Math.abs(chordM / (fix.timeS - base.timeS) - fix.speedMps);
+      const missMps = Math.abs(chordSpeedMps(base, fix) - fix.speedMps);
       if (missMps < STUCK_SPEED.missMps) this.agreedS = fix.timeS;
       this.isStuck ||= fix.timeS - this.agreedS > STUCK_SPEED.longestMissS;
       this.base = fix;

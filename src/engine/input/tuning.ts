@@ -17,6 +17,10 @@ export const CLOCK = {
   fixLateS: 40,
   /** Longer than a run waits for GPS, so that an outage has ended it first. */
   longestPauseS: 14,
+  /** At this speed, a fix in the same place this soon is the same fix. */
+  restampedAboveMps: 3,
+  restampedWithinS: 0.6,
+  parkedPeriodS: 0.97,
   /** Enough fixes to recognise a late or repeated one by. */
   rememberedFixes: 120,
 };
@@ -39,4 +43,8 @@ export const STUCK_SPEED = {
   chordS: 0.9,
   missMps: 3,
   longestMissS: 2.6,
+  /** No vehicle stops from this speed between two fixes while its positions go on as fast. */
+  falseZeroMps: 10,
+  /** Positions that lead even a stale speed by more than this are wild. */
+  mostGainedMps: 30,
 };

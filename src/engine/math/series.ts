@@ -71,3 +71,7 @@ export function cheapest<Item>(items: readonly Item[], costOf: (item: Item) => n
 /** From `first` to `last`, `step` apart. */
 export const steps = (first: number, last: number, step: number): number[] =>
   Array.from({ length: Math.floor((last - first) / step + 1e-6) + 1 }, (_, i) => first + i * step);
+
+/** The usual time between readings. */
+export const periodOf = (readings: readonly { timeS: number }[]): number =>
+  median(readings.slice(1).map((reading, i) => reading.timeS - readings[i].timeS));

@@ -8,7 +8,7 @@ import { measureBrake } from './measureBrake';
 import { measurement } from './measurement';
 import { ReportedSpeed } from './ReportedSpeed';
 import type { StandstillHint } from './smoothing/window';
-import { BRAKE, REPORTED_SPEED_SPAN_S, VALIDITY } from './tuning';
+import { BRAKE, VALIDITY } from './tuning';
 import { LiveValidity } from './validity';
 
 interface Stop {
@@ -19,6 +19,10 @@ interface Stop {
   stood: StandstillHint | null;
   /** When the fixes began to report a standstill. */
   reportedStopS: number | null;
+  /** How far it was to where the motion readings first put the speed near zero. */
+  dipDistanceM: number | null;
+  /** The entry speed may not have been reached. */
+  onlyGrazed: boolean;
 }
 
 /** Starts when the speed falls through the entry speed, and ends once the vehicle has stood. */
@@ -26,6 +30,7 @@ export class BrakeRun implements DriveTracker {
   private stop: Stop | null = null;
   private isAboveEntry = false;
   private isReportedAboveEntry = false;
+  private grazedS: number | null = null;
   private latest: Estimate | null = null;
   private readonly reported = new ReportedSpeed();
   private readonly validity = new LiveValidity();
@@ -56,7 +61,7 @@ export class BrakeRun implements DriveTracker {
     if (!stop) return;
     if (steadyMps < entrySpeedMps) this.isReportedAboveEntry = false;
     // Late speeds from before the entry belong to the run-up.
-    if (fix.timeS - latest.speedLagS - REPORTED_SPEED_SPAN_S / 2 < stop.startS) return;
+    if (this.reported.trueAtS(latest.speedLagS) < stop.startS) return;
     if (speedMps < BRAKE.stoppedReportMps) stop.reportedStopS ??= fix.timeS;
     else if (steadyMps > BRAKE.abandonGainMps && !stop.stood) stop.reportedStopS = null;
     stop.slowestReportMps = Math.min(stop.slowestReportMps, steadyMps);
@@ -71,6 +76,7 @@ export class BrakeRun implements DriveTracker {
     this.latest = estimate;
     if (speedMps > entrySpeedMps + BRAKE.entryMarginMps) this.isAboveEntry = true;
     if (!this.stop && this.isAboveEntry && speedMps < entrySpeedMps) this.start(timeS);
+    if (!this.stop) this.startIfGrazed(estimate);
     if (this.stop) this.follow(this.stop, estimate, spanS);
     if (!this.stop) {
       const stage = this.isAboveEntry ? 'above_entry' : 'below_entry';
@@ -87,28 +93,44 @@ export class BrakeRun implements DriveTracker {
     const { stop, report, latest } = this;
     if (!stop || !latest) return;
     this.stop = null;
-    const { stood, reportedStopS } = stop;
+    const { stood, reportedStopS, dipDistanceM } = stop;
     const hint =
       stood ?? (reportedStopS === null ? null : { timeS: reportedStopS, isSensed: false });
-    if (!hint) return report.drop();
+    if (!hint && dipDistanceM === null) return report.drop();
     const { entrySpeedMps } = this.options;
-    const isKept = endRun(report, 'brake', measureBrake(report.log, entrySpeedMps, hint), {
-      measurements: [measurement('brake', false, { distanceM: stop.distanceM, entrySpeedMps })],
-      invalidReason: this.validity.faultSince(stop.startS, latest.timeS),
+    // Without a fit, the vehicle drove on or the readings ended before the standstill showed.
+    const isBrief = dipDistanceM !== null && !stop.onlyGrazed;
+    const distanceM = dipDistanceM ?? stop.distanceM;
+    const isKept = endRun(report, 'brake', hint && measureBrake(report.log, entrySpeedMps, hint), {
+      measurements: [measurement('brake', false, { distanceM, entrySpeedMps })],
+      invalidReason:
+        this.validity.faultSince(stop.startS, latest.timeS) ?? (isBrief ? 'unclear_stop' : null),
     });
     if (!isKept) return;
     this.isAboveEntry = this.isReportedAboveEntry = false;
     report.log.forgetBefore(latest.timeS - BRAKE.settleS);
   }
 
-  private start(startS: number): void {
+  /** The live speed may just miss an entry speed that was reached, so the fit gets to decide. */
+  private startIfGrazed({ timeS, speedMps }: Estimate): void {
+    const shortMps = this.options.entrySpeedMps - speedMps;
+    if (shortMps < BRAKE.grazeMps) this.grazedS = timeS;
+    else if (this.grazedS !== null && shortMps > 2 * BRAKE.grazeMps) {
+      this.start(timeS, speedMps * (timeS - this.grazedS));
+    }
+  }
+
+  private start(startS: number, sinceGrazeM = 0): void {
+    this.grazedS = null;
     this.isAboveEntry = this.isReportedAboveEntry = false;
     this.stop = {
       startS,
-      distanceM: 0,
+      distanceM: sinceGrazeM,
       slowestReportMps: Infinity,
       stood: null,
       reportedStopS: null,
+      dipDistanceM: null,
+      onlyGrazed: sinceGrazeM > 0,
     };
     this.validity.reset();
     this.report.start(startS);
@@ -120,13 +142,15 @@ export class BrakeRun implements DriveTracker {
     spanS: number,
   ): void {
     if (!stop.stood) stop.distanceM += speedMps * spanS;
+    if (usesMotion && speedMps < BRAKE.stoppedReportMps) stop.dipDistanceM ??= stop.distanceM;
     if (still) stop.stood ??= { timeS, isSensed: usesMotion };
     const elapsedS = timeS - stop.startS;
     // Cruising right at the entry speed starts afresh, so that no stop runs out of time.
     const isHovering = speedMps > this.options.entrySpeedMps - BRAKE.entryMarginMps;
     this.isAboveEntry ||= isHovering && elapsedS > BRAKE.hoverS;
     if (
-      this.isAboveEntry ||
+      // If motion readings end with the stop, a late GPS speed is no second run-up.
+      (this.isAboveEntry && stop.dipDistanceM === null) ||
       elapsedS > BRAKE.longestS ||
       this.validity.silenceS(timeS) > VALIDITY.gpsGoneS
     ) {

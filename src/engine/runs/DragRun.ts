@@ -11,7 +11,7 @@ import { measurement } from './measurement';
 import { LiveMarks } from './LiveMarks';
 import { ReportedSpeed } from './ReportedSpeed';
 import type { StandstillHint } from './smoothing/window';
-import { DRAG, REPORTED_SPEED_SPAN_S, START, VALIDITY } from './tuning';
+import { DRAG, START, VALIDITY } from './tuning';
 import { LiveValidity } from './validity';
 
 /** Starts a drag run on a launch from a standstill, and ends it by itself. */
@@ -37,7 +37,7 @@ export class DragRun implements DriveTracker {
     const { latest, reported } = this;
     const speedMps = reported.add(fix.timeS, fix.speedMps ?? latest?.speedMps ?? 0);
     // Late speeds from before the launch belong to whatever the vehicle did then.
-    const trueAtS = fix.timeS - (latest?.speedLagS ?? 0) - REPORTED_SPEED_SPAN_S / 2;
+    const trueAtS = reported.trueAtS(latest?.speedLagS ?? 0);
     if (!this.run || trueAtS < this.run.movedOff.timeS) return;
     this.run.finish.addReport(fix.timeS, speedMps, reported.highestMps);
     if (this.run.finish.isOver) this.finish();

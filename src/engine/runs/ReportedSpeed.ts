@@ -13,6 +13,11 @@ export class ReportedSpeed {
     return Math.max(...this.recent.map((report) => report.speedMps));
   }
 
+  /** When the latest median was the vehicle's speed. */
+  trueAtS(lagS: number): number {
+    return this.recent[this.recent.length - 1].timeS - REPORTED_SPEED_SPAN_S / 2 - lagS;
+  }
+
   add(timeS: number, speedMps: number): number {
     const kept = this.recent.filter((old) => old.timeS > timeS - REPORTED_SPEED_SPAN_S);
     this.recent = [...kept, { timeS, speedMps }];

@@ -5,7 +5,7 @@ import { runFindings, type RunFindings } from './runFindings';
 import { fitRun } from './smoothing/RunFit';
 import { FIT } from './smoothing/tuning';
 import { cutWindow, type StandstillHint } from './smoothing/window';
-import { BAND_SIGMAS, BRAKE } from './tuning';
+import { BAND_SIGMAS, BRAKE, VALIDITY } from './tuning';
 
 /** The smoothed result of the last stop in the log. Null when it began under the entry speed. */
 export function measureBrake(
@@ -29,6 +29,12 @@ export function measureBrake(
   const endS = Math.min(entryS + BRAKE.shownBeforeEntryS, fit.speedMps.timesS.at(-1) ?? entryS);
   const findings = runFindings(fit, log, entryS, endS);
   const entrySigmaS = fit.errorAt(entryS, 1, 0) / decelMps2;
+  const earliestS = timeOfReaching(
+    fit.speedMps,
+    entrySpeedMps - BAND_SIGMAS * fit.errorAt(entryS, 1, 0),
+  );
+  if (entryS - (earliestS ?? entryS) > VALIDITY.widestEntryS)
+    findings.invalidReason ??= 'unclear_stop';
   const brake = measurement('brake', findings.invalidReason === null, {
     entrySpeedMps,
     distanceM: valueAt(fit.distanceM, entryS) - valueAt(fit.distanceM, stopS),

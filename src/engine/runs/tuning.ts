@@ -42,6 +42,8 @@ export const DRAG = {
 export const BRAKE = {
   /** The entry speed must be passed by this much, or noise would start and drop runs. */
   entryMarginMps: 0.3,
+  /** A live speed this close under the entry speed may really have been over it. */
+  grazeMps: 0.6,
   /** Phones show some speed for a while after stopping. */
   stoppedReportMps: 0.9,
   /** The body needs this long to settle, and the fixes to catch up. */
@@ -73,7 +75,9 @@ export const VALIDITY = {
   creepMps: 3.5,
   longestCreepS: 4,
   crawlMps: 0.5,
-  longestCrawlS: 1.5,
+  longestCrawlS: 1,
+  /** A stop's entry must be known this well, which it is not after cruising right at that speed. */
+  widestEntryS: 1,
   /** The live filter and the fit must agree on the standstill to within this. */
   standstillAgreesS: 1.5,
   slopeLimitPct: 2,

@@ -31,6 +31,7 @@ const INACCURATE_BECAUSE: Record<InvalidReason, string> = {
   no_gps_speed: 'GPS gives no speed',
   sensors_disagree: 'The sensors disagree',
   unclear_start: 'The start was unclear',
+  unclear_stop: 'The stop was unclear',
 };
 
 function brakingAdvice({ run }: LiveFrame, entrySpeed: string): string {

@@ -150,6 +150,10 @@ export class Navigator {
     owed.trustedS += trust * spanS;
     owed.tiltVariance += trust * noise.turnRateVariance * spanS ** 2 + turnVariance;
     owed.yawVariance += noise.turnRateVariance * spanS ** 2 + turnVariance;
+    const unseenS = Math.max(0, spanS - NAVIGATOR.seenS);
+    owed.speedVariance += (NAVIGATOR.unseenMps2 * unseenS) ** 2;
+    owed.tiltVariance += (NAVIGATOR.unseenTiltRadS * unseenS) ** 2;
+    owed.yawVariance += (NAVIGATOR.unseenYawRadS * unseenS) ** 2;
     if (owed.spanS >= NAVIGATOR.covarianceEveryS) this.catchUp();
     if (this.timeS - this.history.snapshotS() < NAVIGATOR.snapshotEveryS - 0.02) return false;
     this.takeSnapshot();

@@ -19,6 +19,8 @@ import type { Onset } from './onset';
 import type { Path } from './path';
 import type { Pass } from './refine';
 import { rippleOn } from './ripple';
+import { FIT } from './tuning';
+import { unsmoothed } from './unsmoothed';
 import type { RunWindow } from './window';
 
 /** Stored G values are means over this much time each way. */
@@ -28,7 +30,7 @@ const G_REACH_S = 0.1;
 export function fitRun(window: RunWindow): RunFit | null {
   const withMotion = fitWithMotion(window);
   const sensorsDisagree = withMotion !== null && !isCoherent(withMotion.pass);
-  const fitted = withMotion && !sensorsDisagree ? withMotion : fitGpsOnly(window);
+  const fitted = withMotion && !sensorsDisagree ? withMotion : fitGpsOnly(unsmoothed(window));
   return fitted && new RunFit(window, fitted.pass, fitted.onset, sensorsDisagree);
 }
 
@@ -44,16 +46,18 @@ export class RunFit {
     /** The motion readings contradicted GPS, so the fit is from GPS alone. */
     readonly sensorsDisagree: boolean,
   ) {
-    // Past the last fix, the fit would only be a guess.
-    const { waypoints } = window;
-    const lags = [pass.guess.speedLagS, pass.guess.positionLagS];
-    const endS = waypoints[waypoints.length - 1].timeS - Math.min(...lags);
+    // Past the last fix, only motion readings carry the fit on, and not for long.
+    const lastFixS = window.waypoints[window.waypoints.length - 1].timeS;
+    const { sensed } = pass.problem.carrier;
+    const endS = Math.max(
+      lastFixS - Math.min(pass.guess.speedLagS, pass.guess.positionLagS),
+      Math.min(sensed?.untilS ?? -Infinity, lastFixS + FIT.longestCoastS),
+    );
     const count = Math.max(2, stretchAt(pass.guess.speedMps.timesS, endS) + 2);
     const cut = ({ timesS, values }: Series): Series => ({
       timesS: timesS.slice(0, count),
       values: values.slice(0, count),
     });
-    const { sensed } = pass.problem.carrier;
     const speedMps = cut(pass.guess.speedMps);
     const distanceM = cut(pass.guess.distanceM);
     const rippleMps = sensed && rippleOn(speedMps, sensed.speedVariance);

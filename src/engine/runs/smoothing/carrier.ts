@@ -13,9 +13,9 @@ import {
   type Vector,
 } from '../../math/vector';
 import { GRAVITY_MPS2 } from '../../units';
+import type { Jolt } from './jolts';
 import type { Rest } from './rest';
 import { FIT, WINDOW } from './tuning';
-import type { Jolt } from './window';
 
 /** What motion readings add to a carrier. Variances are running sums over time. */
 export interface Sensed {

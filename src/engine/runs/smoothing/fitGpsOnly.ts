@@ -15,24 +15,28 @@ import type { RunWindow } from './window';
  */
 export function fitGpsOnly(window: RunWindow): { pass: Pass; onset: Onset } | null {
   const { direction, waypoints } = window;
-  const moving = waypoints.findIndex(({ timeS }) => timeS >= 0);
+  const moving = waypoints.findIndex(
+    ({ timeS, roughSpeedMps }) => timeS >= 0 && roughSpeedMps >= WINDOW.movingReportMps,
+  );
   let first = moving;
   while (first > 0 && waypoints[first - 1].roughSpeedMps >= WINDOW.stillReportMps) first -= 1;
   if (first < 1) return null;
   const still = waypoints[first - 1];
-  const second = waypoints.find(({ timeS }) => timeS > 0.9) ?? waypoints[moving];
+  const second =
+    waypoints.find(({ timeS }) => timeS > waypoints[moving].timeS + 0.9) ?? waypoints[moving];
   const { timeS: firstS, roughSpeedMps: firstMps } = waypoints[first];
   const seenMps2 = (second.roughSpeedMps - firstMps) / (second.timeS - firstS || 1);
-  let accelMps2 = Math.max(
-    seenMps2,
-    (firstMps - still.roughSpeedMps) / (firstS - still.timeS),
-    FIT.gentlestAccelMps2,
-  );
+  const leftMps2 = (firstMps - still.roughSpeedMps) / (firstS - still.timeS);
+  // A leap from zero that the next second doesn't match may well follow a stale zero.
+  const leaps =
+    direction > 0 && leftMps2 > FIT.leapRatio * seenMps2 && firstMps > WINDOW.movingReportMps;
+  let accelMps2 = Math.max(seenMps2, leaps ? leftMps2 / 2 : leftMps2, FIT.gentlestAccelMps2);
 
   // The start lies before the first speed, and not long before the last fix that showed none.
   const riseS = direction > 0 ? ONSET.typicalRiseS : ONSET.stopRiseS;
   const unseenMps = Math.max(still.roughSpeedMps, STILL_SPEED_MPS) + STILL_SPEED_MPS;
-  const staleS = window.repeatsSpeeds && direction > 0 ? FIT.longestStaleS : 0;
+  const mayBeStale = leaps || (direction > 0 && window.repeatsSpeeds);
+  const staleS = mayBeStale ? FIT.longestStaleS : 0;
   const earliestS = still.timeS - riseS - unseenMps / accelMps2 - staleS;
   const [middleS, spreadS] = [(earliestS + firstS) / 2, (firstS - earliestS) / 3];
   let startS = clamp(firstS - firstMps / accelMps2 - riseS, earliestS, firstS);
@@ -41,7 +45,7 @@ export function fitGpsOnly(window: RunWindow): { pass: Pass; onset: Onset } | nu
   const endS = waypoints[waypoints.length - 1].timeS + (direction > 0 ? LAG.longestS : 0);
   const hasSpeeds = waypoints.some(({ speedMps }) => (speedMps ?? 0) > WINDOW.movingReportMps);
   // Stale speeds are too few to pull the fit round from a wrong lag.
-  const positionLagS = window.repeatsSpeeds ? searchPositionLag(window, path) : 0;
+  const positionLagS = window.repeatsSpeeds || leaps ? searchPositionLag(window, path) : 0;
   const fitFrom = (guess?: Guess): Pass => {
     const carrier = steadyCarrier(startS, endS, accelMps2, riseS);
     const priors: Priors = {

@@ -131,10 +131,11 @@ interface Sighting {
   weigh(offsetS: number): Weights;
 }
 
-function speedSightings({ window, carrier }: Problem, guess: Guess): Sighting[] {
+/** A fix whose position is wild is not asked for its speed either. */
+function speedSightings({ window, path, carrier }: Problem, guess: Guess): Sighting[] {
   const filtered = lowPassed(guess.speedMps, guess.speedLagS);
   const share = guess.smoothingShare;
-  return window.waypoints.flatMap(({ timeS: reportedS, speedMps }) => {
+  return path.marks.flatMap(({ timeS: reportedS, speedMps }) => {
     const timeS = reportedS - guess.speedLagS;
     if (speedMps === null || speedMps < WINDOW.stillReportMps) return [];
     if (timeS < carrier.speedMps.timesS[0] - Math.abs(guess.speedLagS) * share - 0.5) return [];

@@ -1,8 +1,8 @@
 import { mean, steps } from '../../math/series';
 import { dot, minus } from '../../math/vector';
+import type { Jolt } from './jolts';
 import type { Rest } from './rest';
 import { ONSET } from './tuning';
-import type { Jolt } from './window';
 
 export interface Onset {
   timeS: number;

@@ -14,10 +14,11 @@ import {
   type Vector,
 } from '../../math/vector';
 import { GRAVITY_MPS2 } from '../../units';
+import type { Jolt } from './jolts';
 import { searchLag } from './lagSearch';
 import { steadyStretches } from './steadyStretches';
 import { LAG, REST, WINDOW } from './tuning';
-import type { Jolt, RunWindow } from './window';
+import type { RunWindow } from './window';
 
 /** The standstill that a run leaves from, which says where "down" is. */
 export interface Rest {
@@ -82,7 +83,7 @@ function gpsVerdict({ waypoints, direction }: RunWindow, { rest, lagS }: Trial):
   return fallMps > REST.runDownMps ? null : false;
 }
 
-/** Whether the motion readings say so, given the steady stretches before it, the last of which it may follow on from as one standstill. */
+/** Whether the motion readings say so. It `followsOn` if the stretch before it was a standstill. */
 function isSensedStanding(
   window: RunWindow,
   trial: Trial,

@@ -1,7 +1,7 @@
-import { median } from '../../math/series';
+import { median, periodOf } from '../../math/series';
 import { length, minus, plus, scaled, ZERO, type Vector } from '../../math/vector';
+import type { Jolt } from './jolts';
 import { REST } from './tuning';
-import { periodOf, type Jolt } from './window';
 
 /** The spans of time in which the mean force holds still. */
 export function steadyStretches(jolts: Jolt[]): number[][] {

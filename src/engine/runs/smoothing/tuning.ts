@@ -10,6 +10,10 @@ export const WINDOW = {
   staleChangeMps: 3,
   /** A position that adds this much to the path between its neighbours is wild. */
   wildDetourM: 10,
+  /** A lone motion reading this far from its neighbours is a knock. */
+  knockMps2: 4,
+  /** With more repeats than this the sensor is merely quiet. */
+  mostFrozenShare: 0.1,
   /** Long enough that position noise does not lengthen the path. */
   pathLegM: 25,
   /** Faster motion readings are averaged down to this period. */
@@ -41,6 +45,18 @@ export const LAG = {
     { share: 0.6, mean: 0, sigma: 0.01 },
     { share: 0.4, mean: 0.6, sigma: 0.4 },
   ],
+};
+
+/** The search for a receiver's smoothing, when there are no motion readings to show it. */
+export const UNSMOOTH = {
+  fewestSpeeds: 8,
+  searchedFixes: 30,
+  beforeS: 4,
+  stepS: 0.1,
+  /** Smoothing must explain the positions this much better than a plain delay. */
+  misfitShare: 0.5,
+  leastS: 0.45,
+  shortestSpanS: 0.3,
 };
 
 export const REST = {
@@ -120,10 +136,13 @@ export const FIT = {
   /** And its zero may last this long into a launch. */
   longestStaleS: 3,
   staleStartSigmaS: 0.15,
+  /** Any receiver's zero is suspect when the speed leaves it this much harder than it goes on. */
+  leapRatio: 1.25,
   /** How long the lasting part of a GPS speed's error lasts. */
   speedErrorS: 2,
 
   gentlestAccelMps2: 0.3,
+  longestCoastS: 1,
   epochs: 120,
   shortestEpochS: 0.1,
   pitchEveryS: 0.5,

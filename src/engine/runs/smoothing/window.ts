@@ -1,16 +1,10 @@
-import { forceOf, turnRateOf } from '../../input/MotionAverager';
+import { chordSpeedMps } from '../../input/chord';
 import type { CleanReading } from '../../input/ReadingGate';
 import { LocalPlane } from '../../math/LocalPlane';
-import { mean, median } from '../../math/series';
-import { meanVector, scaled, type Vector } from '../../math/vector';
+import { median, periodOf } from '../../math/series';
 import type { Fix } from '../../readings';
+import { cleaned, joltsOf, type Jolt } from './jolts';
 import { LAG, WINDOW } from './tuning';
-
-export interface Jolt {
-  timeS: number;
-  forceMps2: Vector;
-  turnRateRadS: Vector;
-}
 
 export interface Waypoint {
   timeS: number;
@@ -97,19 +91,12 @@ export function cutWindow(readings: CleanReading[], request: WindowRequest): Run
   );
   const inOrder = <Item extends { timeS: number }>(items: Item[]): Item[] =>
     items.filter((item) => item.timeS <= lastS).sort((a, b) => a.timeS - b.timeS);
-  const jolts = readings
-    .filter((reading) => reading.kind === 'motion')
-    .map((motion) => ({
-      timeS: direction * (motion.timeS - originS),
-      forceMps2: forceOf(motion),
-      turnRateRadS: scaled(turnRateOf(motion), direction),
-    }));
   return {
     direction,
     originS,
     plane,
     waypoints: inOrder(waypoints),
-    jolts: thinned(inOrder(jolts)),
+    jolts: cleaned(inOrder(joltsOf(readings, originS, direction))),
     sensedEdgeS: standstill.isSensed ? direction * (standstill.timeS - originS) : null,
     repeatsSpeeds,
   };
@@ -138,9 +125,7 @@ function roughSpeeds(fixes: Fix[]): number[] {
     let [from, to] = [i, i];
     while (from > 0 && fix.timeS - fixes[from].timeS < 0.9) from -= 1;
     while (to < fixes.length - 1 && fixes[to].timeS - fix.timeS < 0.9) to += 1;
-    const plane = new LocalPlane(fixes[from].lat, fixes[from].lon);
-    const chordM = Math.hypot(plane.eastM(fixes[to].lon), plane.northM(fixes[to].lat));
-    return chordM / (fixes[to].timeS - fixes[from].timeS || 1);
+    return chordSpeedMps(fixes[from], fixes[to]);
   });
   // Even on both sides, so that a steady rise comes through unchanged.
   const reach = Math.max(1, Math.round(WINDOW.medianReachS / periodOf(fixes)) || 1);
@@ -148,24 +133,4 @@ function roughSpeeds(fixes: Fix[]): number[] {
     const side = Math.min(reach, i, speeds.length - 1 - i);
     return median(speeds.slice(i - side, i + side + 1));
   });
-}
-
-/** The usual time between readings. */
-export const periodOf = (readings: readonly { timeS: number }[]): number =>
-  median(readings.slice(1).map((reading, i) => reading.timeS - readings[i].timeS));
-
-function thinned(jolts: Jolt[]): Jolt[] {
-  if (!(periodOf(jolts) < 0.8 * WINDOW.shortestMotionPeriodS)) return jolts;
-  const binOf = (jolt: Jolt): number =>
-    Math.floor(jolt.timeS / WINDOW.shortestMotionPeriodS + 0.01);
-  const bins: Jolt[][] = [];
-  jolts.forEach((jolt, i) => {
-    if (i === 0 || binOf(jolt) !== binOf(jolts[i - 1])) bins.push([]);
-    bins[bins.length - 1].push(jolt);
-  });
-  return bins.map((bin) => ({
-    timeS: mean(bin.map((jolt) => jolt.timeS)),
-    forceMps2: meanVector(bin.map((jolt) => jolt.forceMps2)),
-    turnRateRadS: meanVector(bin.map((jolt) => jolt.turnRateRadS)),
-  }));
 }
