@@ -1,21 +1,13 @@
 // Stored drives with round numbers, for tests of what shows them.
 import { LocalPlane } from '@/engine/math/LocalPlane';
+import { measurement } from '@/engine/runs/measurement';
 
 export const MPH = { speed: 'mph', distance: 'ft' } as const;
 export const KMH = { speed: 'kmh', distance: 'm' } as const;
 
 export const aMeasurement = (kind, values = {}) => ({
-  kind,
-  timeMs: null,
-  distanceM: null,
-  trapSpeedMps: null,
-  entrySpeedMps: null,
-  splits: [],
-  valid: true,
-  timeBandMs: null,
-  distanceBandM: null,
   withheld: false,
-  ...values,
+  ...measurement(kind, true, values),
 });
 
 export const aLap = (index, sectorMs, values = {}) => ({
