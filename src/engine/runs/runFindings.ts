@@ -2,6 +2,7 @@ import { summarise } from '../drives/SampleSummary';
 import type { ReadingLog } from '../input/ReadingLog';
 import { timeOfReaching, valueAt } from '../math/series';
 import type { DriveResult, InvalidReason } from '../results';
+import { hasClockStep } from './clockStep';
 import { slopeOf } from './slope';
 import type { RunFit } from './smoothing/RunFit';
 import { fixesOf } from './smoothing/window';
@@ -33,7 +34,10 @@ export function runFindings(
       direction > 0 ? 'unclear_start' : 'sensors_disagree',
     ],
   ];
-  const invalidReason = log.clockJumpedBetween(fromS - VALIDITY.clockMarginS, Infinity)
+  const steadyFromS = fromS - VALIDITY.clockMarginS;
+  const hasJumped =
+    log.clockJumpedBetween(steadyFromS, Infinity) || hasClockStep(log.raw(), steadyFromS);
+  const invalidReason = hasJumped
     ? 'clock_jump'
     : (gpsFaultBetween(fixes, fromS, toS) ?? faults.find(([applies]) => applies)?.[1] ?? null);
   const smoothedSamples = fit.samplesUntil(endS, fixes);

@@ -69,6 +69,9 @@ export const VALIDITY = {
   gpsGoneS: 12,
   /** A clock that jumps this shortly before a run spoils its standstill. */
   clockMarginS: 3,
+  /** A smaller step is jitter. Two sensors' steps this close in size are one. */
+  leastClockStepS: 0.07,
+  sameClockStepS: 0.02,
   /** Beyond these bands a result says too little to be called valid. */
   widestStartBandS: 0.8,
   /** A launch passes each of these speeds within its time. */

@@ -155,6 +155,14 @@ const SENSOR_TROUBLE: Record<string, Omit<RunCase, 'mode'>> = {
     damage: (atS) => faults.clockJump(atS + 1, -0.5),
     inaccurate: 'may',
   },
+  'a clock that steps on by a blink': {
+    damage: (atS) => faults.clockJump(atS + 1, 0.12),
+    inaccurate: 'must',
+  },
+  'a clock that steps back by a blink': {
+    damage: (atS) => faults.clockJump(atS + 1, -0.2),
+    inaccurate: 'must',
+  },
   'a GPS clock that jumps alone': {
     damage: (atS) => faults.clockJump(atS + 1, 18, 'fix'),
     inaccurate: 'must',
