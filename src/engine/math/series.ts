@@ -68,6 +68,12 @@ export function cheapest<Item>(items: readonly Item[], costOf: (item: Item) => n
   return items[Math.max(0, costs.indexOf(Math.min(...costs)))];
 }
 
+/** No more than `count` of the items, evenly spread. */
+export function atMost<Item>(count: number, items: readonly Item[]): Item[] {
+  const stride = Math.ceil(items.length / count);
+  return items.filter((_, i) => i % stride === 0);
+}
+
 /** From `first` to `last`, `step` apart. */
 export const steps = (first: number, last: number, step: number): number[] =>
   Array.from({ length: Math.floor((last - first) / step + 1e-6) + 1 }, (_, i) => first + i * step);

@@ -29,6 +29,9 @@ export const levelLength = (a: Vector): number => Math.sqrt(a[0] * a[0] + a[1] *
 
 export const unit = (a: Vector): Vector => scaled(a, 1 / (length(a) || 1));
 
+/** The direction of `a` in the level plane. */
+export const levelUnit = (a: Vector): Vector => unit([a[0], a[1], 0]);
+
 /** The part of `a` at right angles to the unit vector `axis`. */
 export const across = (a: Vector, axis: Vector): Vector => plusScaled(a, axis, -dot(a, axis));
 

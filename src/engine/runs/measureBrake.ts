@@ -28,11 +28,9 @@ export function measureBrake(
   const decelMps2 = Math.max(FIT.gentlestAccelMps2, slopeAt(fit.speedMps, entryS, 0.15));
   const endS = Math.min(entryS + BRAKE.shownBeforeEntryS, fit.speedMps.timesS.at(-1) ?? entryS);
   const findings = runFindings(fit, log, entryS, endS);
-  const entrySigmaS = fit.errorAt(entryS, 1, 0) / decelMps2;
-  const earliestS = timeOfReaching(
-    fit.speedMps,
-    entrySpeedMps - BAND_SIGMAS * fit.errorAt(entryS, 1, 0),
-  );
+  const entrySigmaMps = fit.errorAt(entryS, 1, 0);
+  const entrySigmaS = entrySigmaMps / decelMps2;
+  const earliestS = timeOfReaching(fit.speedMps, entrySpeedMps - BAND_SIGMAS * entrySigmaMps);
   if (entryS - (earliestS ?? entryS) > VALIDITY.widestEntryS)
     findings.invalidReason ??= 'unclear_stop';
   const brake = measurement('brake', findings.invalidReason === null, {

@@ -1,5 +1,14 @@
 import type { MotionStep } from '../../input/MotionAverager';
-import { dot, levelLength, minus, plusScaled, scaled, unit, type Vector } from '../../math/vector';
+import {
+  dot,
+  levelLength,
+  levelUnit,
+  minus,
+  plusScaled,
+  scaled,
+  unit,
+  type Vector,
+} from '../../math/vector';
 import type { DriveMode } from '../../options';
 import type { Fix } from '../../readings';
 import { GRAVITY_MPS2, RAD_PER_DEG } from '../../units';
@@ -182,7 +191,7 @@ export class InertialFilter {
     }
     const share = Math.min(1, levelLength(travel) / G_METER.pathAboveMps) ** 2;
     const path = scaled(unit(travel), dot(travel, ahead) < 0 && share < 1 ? -share : share);
-    return unit(plusScaled(path, unit([ahead[0], ahead[1], 0]), 1 - share));
+    return unit(plusScaled(path, levelUnit(ahead), 1 - share));
   }
 
   private allowForRoughness(): void {

@@ -4,6 +4,7 @@ import {
   dot,
   type Vector,
   levelLength,
+  levelUnit,
   meanVector,
   minus,
   plusScaled,
@@ -138,7 +139,7 @@ export class SpeedAiding {
     const { covariance } = this.navigator;
     const sigmaMps = Math.sqrt(covariance.variance(VELOCITY) + covariance.variance(VELOCITY + 1));
     const isUnsure = levelLength(velocity) < GPS_AIDING.unsureSigmas * sigmaMps;
-    return ahead && isUnsure ? unit([ahead[0], ahead[1], 0]) : null;
+    return ahead && isUnsure ? levelUnit(ahead) : null;
   }
 
   /**

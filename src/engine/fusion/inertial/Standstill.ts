@@ -1,5 +1,5 @@
 import { cheapest, steps } from '../../math/series';
-import { dot, length, levelLength, minus, unit, type Vector } from '../../math/vector';
+import { dot, length, levelLength, levelUnit, minus, unit, type Vector } from '../../math/vector';
 import { GRAVITY_MPS2 } from '../../units';
 import type { MotionWindow } from '../MotionWindow';
 import { CALIBRATION, NAVIGATOR, STANDSTILL, STILL_SPEED_MPS } from '../tuning';
@@ -65,9 +65,7 @@ export class Standstill {
     if (!steady) return;
     const { covariance, attitude } = navigator;
     const speedSigmaMps = Math.sqrt(
-      navigator.varianceOf(
-        inPhoneAxes(VELOCITY, unit([navigator.velocityMps[0], navigator.velocityMps[1], 0]), 1),
-      ),
+      navigator.varianceOf(inPhoneAxes(VELOCITY, levelUnit(navigator.velocityMps), 1)),
     );
     const pushSigmaMps2 = Math.sqrt(
       navigator.varianceOf([

@@ -65,6 +65,6 @@ export function fitGpsOnly(window: RunWindow): { pass: Pass; onset: Onset } | nu
     pass = fitFrom(pass.guess);
   }
   const sigmaMps = Math.sqrt(pass.smoothed.covariance(0, STATE.speedMps, STATE.speedMps));
-  const sigmaS = Math.hypot(sigmaMps / accelMps2, riseS / 2, staleS > 0 ? FIT.staleStartSigmaS : 0);
+  const sigmaS = Math.hypot(sigmaMps / accelMps2, riseS / 2, mayBeStale ? FIT.staleStartSigmaS : 0);
   return { pass, onset: { timeS: startS, sigmaS } };
 }

@@ -1,4 +1,13 @@
-import { cheapest, integral, mean, median, steps, valueAt, type Series } from '../../math/series';
+import {
+  atMost,
+  cheapest,
+  integral,
+  mean,
+  median,
+  steps,
+  valueAt,
+  type Series,
+} from '../../math/series';
 import type { Path } from './path';
 import { LAG, REST } from './tuning';
 import type { RunWindow, Waypoint } from './window';
@@ -44,6 +53,5 @@ const lagsToTry = (direction: number): number[] =>
 /** A fast receiver's are thinned, as a search needs only a few. */
 function nearEdge<Item extends Waypoint>(waypoints: Item[]): Item[] {
   const near = waypoints.filter(({ timeS }) => Math.abs(timeS) <= REST.compareS);
-  const stride = Math.ceil(near.length / LAG.searchedFixes);
-  return near.filter((_, i) => i % stride === 0);
+  return atMost(LAG.searchedFixes, near);
 }

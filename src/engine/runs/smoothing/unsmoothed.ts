@@ -1,4 +1,4 @@
-import { cheapest, integral, mean, periodOf, steps, valueAt } from '../../math/series';
+import { atMost, cheapest, integral, mean, periodOf, steps, valueAt } from '../../math/series';
 import { tracePath } from './path';
 import { LAG, UNSMOOTH } from './tuning';
 import type { RunWindow } from './window';
@@ -14,23 +14,19 @@ export function unsmoothed(window: RunWindow): RunWindow {
   };
   const travelM = integral(speed);
   const lastS = speed.timesS[fresh.length - 1];
-  const all = tracePath(waypoints, -UNSMOOTH.beforeS).marks;
-  const stride = Math.ceil(all.length / UNSMOOTH.searchedFixes);
-  const marks = all.filter(
-    ({ timeS }, i) => i % stride === 0 && timeS > speed.timesS[0] && timeS < lastS - LAG.longestS,
-  );
+  const marks = atMost(
+    UNSMOOTH.searchedFixes,
+    tracePath(waypoints, -UNSMOOTH.beforeS).marks,
+  ).filter(({ timeS }) => timeS > speed.timesS[0] && timeS < lastS - LAG.longestS);
   // A low-pass filter leaves the summed speeds short by its time constant × the speed.
-  const misfitOf = (smoothS: number): number =>
-    Math.min(
-      ...steps(-LAG.longestS / 2, LAG.longestS, LAG.searchStepS).map((lagS) => {
-        const missesM = marks.map(({ timeS, distanceM }) => {
-          const atS = timeS + direction * lagS;
-          return distanceM - valueAt(travelM, atS) - direction * smoothS * valueAt(speed, atS);
-        });
-        const offsetM = mean(missesM);
-        return Math.sqrt(mean(missesM.map((missM) => (missM - offsetM) ** 2)));
-      }),
+  const trials = steps(-LAG.longestS / 2, LAG.longestS, LAG.searchStepS).map((lagS) => {
+    const timesS = marks.map(({ timeS }) => timeS + direction * lagS);
+    return scatterLeft(
+      timesS.map((atS, i) => marks[i].distanceM - valueAt(travelM, atS)),
+      timesS.map((atS) => direction * valueAt(speed, atS)),
     );
+  });
+  const misfitOf = (smoothS: number): number => Math.min(...trials.map((left) => left(smoothS)));
   const foundS = cheapest(steps(0, LAG.longestS, UNSMOOTH.stepS), misfitOf);
   // Straight lines between fixes smooth too, by a third of the period squared.
   const smoothS = Math.sqrt(foundS ** 2 - periodOf(waypoints) ** 2 / 3);
@@ -49,4 +45,14 @@ export function unsmoothed(window: RunWindow): RunWindow {
       roughSpeedMps: sharpened(point.timeS, point.speedMps ?? point.roughSpeedMps),
     })),
   };
+}
+
+/** The standard deviation of `values` less any multiple of `cause`, without summing them again. */
+function scatterLeft(values: number[], cause: number[]): (multiple: number) => number {
+  const covariance = (a: number[], b: number[]): number =>
+    mean(a.map((value, i) => value * b[i])) - mean(a) * mean(b);
+  const own = covariance(values, values);
+  const shared = covariance(values, cause);
+  const caused = covariance(cause, cause);
+  return (multiple) => Math.sqrt(Math.max(0, own - 2 * multiple * shared + multiple ** 2 * caused));
 }
