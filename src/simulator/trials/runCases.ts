@@ -123,6 +123,14 @@ const SENSOR_TROUBLE: Record<string, Omit<RunCase, 'mode'>> = {
   'motion frozen for a moment': { damage: (atS) => faults.frozenMotion(during(atS, -0.2, 0.4)) },
   'motion gone for a second': { damage: (atS) => faults.missingMotion(during(atS, 1, 2)) },
   'a filtered speed without motion': { sensors: { motionHz: 0, lagKind: 'filter', speedLagS: 1 } },
+  'one speed too high without motion': {
+    sensors: { motionHz: 0 },
+    damage: (atS) => faults.wildFixes(during(atS, 1, 2), 0, 4),
+  },
+  'one speed too low without motion': {
+    sensors: { motionHz: 0 },
+    damage: (atS) => faults.wildFixes(during(atS, 2, 3), 0, -4),
+  },
   'three speeds given as zero': { damage: (atS) => faults.speedlessFixes(during(atS, 5, 8), 0) },
   'late fixes': { damage: () => faults.lateFixes(2) },
   'batched fixes': { damage: () => faults.batchedFixes(4) },

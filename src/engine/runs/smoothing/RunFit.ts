@@ -19,6 +19,7 @@ import type { Onset } from './onset';
 import type { Path } from './path';
 import type { Pass } from './refine';
 import { rippleOn } from './ripple';
+import { withStraySpeedMended } from './straySpeed';
 import { FIT } from './tuning';
 import { unsmoothed } from './unsmoothed';
 import type { RunWindow } from './window';
@@ -30,7 +31,10 @@ const G_REACH_S = 0.1;
 export function fitRun(window: RunWindow): RunFit | null {
   const withMotion = fitWithMotion(window);
   const sensorsDisagree = withMotion !== null && !isCoherent(withMotion.pass);
-  const fitted = withMotion && !sensorsDisagree ? withMotion : fitGpsOnly(unsmoothed(window));
+  const fitted =
+    withMotion && !sensorsDisagree
+      ? withMotion
+      : fitGpsOnly(unsmoothed(withStraySpeedMended(window)));
   return fitted && new RunFit(window, fitted.pass, fitted.onset, sensorsDisagree);
 }
 

@@ -59,6 +59,27 @@ export const UNSMOOTH = {
   shortestSpanS: 0.3,
 };
 
+/** The search for one wrong speed, when there are no motion readings to show it. */
+export const STRAY = {
+  /** A faster receiver's other speeds outvote it. */
+  shortestPeriodS: 0.4,
+  fewestFixes: 6,
+  beforeS: 4,
+  lagStepS: 0.2,
+  travelStepS: 0.1,
+  /** The errors to try. A larger one is wild, and already set aside. */
+  mostMps: 8,
+  stepMps: 0.25,
+  /** The positions' noise, and what the summed speeds lose at each fix to gear changes. */
+  scatterM: 0.4,
+  walkM: 0.4,
+  /** How many fixes that guess is worth. */
+  noiseWorth: 4,
+  usualChangeMps2: 1.2,
+  /** As a log likelihood ratio. A good speed that is mended by mistake moves little. */
+  leastEvidence: 4.5,
+};
+
 export const REST = {
   searchS: 20,
   blockS: 0.25,
