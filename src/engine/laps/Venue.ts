@@ -3,7 +3,7 @@ import { LocalPlane } from '../math/LocalPlane';
 import type { Fix } from '../readings';
 import { CourseSearch } from './course/CourseSearch';
 import type { Layout } from './course/Layout';
-import { courseFrom } from './course/storedCourse';
+import { courseFrom, positionOf } from './course/storedCourse';
 import type { TimedPosition } from './geometry';
 import { Overlay } from './live/Overlay';
 import { PathSmoother } from './path/PathSmoother';
@@ -53,7 +53,7 @@ export class Venue {
   }
 
   private placed({ timeS, lat, lon }: Fix | VehicleState): TimedPosition {
-    return { timeS, eastM: this.plane.eastM(lon), northM: this.plane.northM(lat) };
+    return { timeS, ...positionOf(lat, lon, this.plane) };
   }
 
   private advance(untilS: number, isFinal: boolean): void {

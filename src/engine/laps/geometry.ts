@@ -17,6 +17,9 @@ export interface Pose extends Position {
 export const distanceBetween = (a: Position, b: Position): number =>
   Math.sqrt((a.eastM - b.eastM) ** 2 + (a.northM - b.northM) ** 2);
 
+export const speedBetween = (from: TimedPosition, to: TimedPosition): number =>
+  distanceBetween(from, to) / (to.timeS - from.timeS);
+
 export const aheadOf = (pose: Pose, point: Position): number =>
   (point.eastM - pose.eastM) * pose.towardEast + (point.northM - pose.northM) * pose.towardNorth;
 

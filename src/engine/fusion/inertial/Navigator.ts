@@ -2,6 +2,7 @@ import type { MotionStep } from '../../input/MotionAverager';
 import { afterTurn, toLevel, toPhone, type Attitude } from '../../math/attitude';
 import { Covariance, weighted, type Weights } from '../../math/Covariance';
 import {
+  across,
   dot,
   levelLength,
   minus,
@@ -108,7 +109,7 @@ export class Navigator {
     const readRadS = minus(step.turnRateRadS, this.gyroBiasRadS);
     const yawRateRadS = dot(readRadS, up);
     const yawRad = yawRateRadS * spanS;
-    const tiltRateRadS = plusScaled(readRadS, up, -yawRateRadS);
+    const tiltRateRadS = across(readRadS, up);
     const trust = mayLean
       ? 1
       : this.tiltGauge.trust(

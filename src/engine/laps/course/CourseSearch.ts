@@ -1,4 +1,5 @@
 import type { LocalPlane } from '../../math/LocalPlane';
+import { cheapest } from '../../math/series';
 import { distanceBetween } from '../geometry';
 import type { Path } from '../path/Path';
 import { COURSE } from '../tuning';
@@ -128,7 +129,7 @@ export class CourseSearch {
       (candidate) => !candidate.known && candidate !== this.leader,
     );
     if (rivals.length < COURSE.maxFound - 1) return;
-    const weakest = rivals.reduce((a, b) => (b.evidence < a.evidence ? b : a));
+    const weakest = cheapest(rivals, ({ evidence }) => evidence);
     this.candidates = this.candidates.filter((candidate) => candidate !== weakest);
   }
 }

@@ -1,3 +1,4 @@
+import { cheapest } from '../../math/series';
 import { alignment, distanceBetween } from '../geometry';
 import { COURSE } from '../tuning';
 import { PointGrid } from './PointGrid';
@@ -43,9 +44,7 @@ export class LoopFinder {
     this.overlap.push({ first, last });
     if (point.distanceM - trail.at(this.overlap[0].last).distanceM < COURSE.overlapM) return null;
     // Position error costs the least time where the vehicle is fastest.
-    const fastest = this.overlap.reduce((a, b) =>
-      trail.at(b.last).speedMps > trail.at(a.last).speedMps ? b : a,
-    );
+    const fastest = cheapest(this.overlap, (loop) => -trail.at(loop.last).speedMps);
     this.overlap = [];
     return fastest;
   }

@@ -1,4 +1,4 @@
-import { distanceBetween, type TimedPosition } from '../geometry';
+import { distanceBetween, speedBetween, type TimedPosition } from '../geometry';
 import { FIXES } from '../tuning';
 
 /** How far `next` is from carrying straight on from the other two. */
@@ -52,6 +52,6 @@ export class FixScreen {
 
   private get recentSpeedMps(): number {
     const [latest, previous] = this.recent;
-    return previous ? distanceBetween(previous, latest) / (latest.timeS - previous.timeS) : 0;
+    return previous ? speedBetween(previous, latest) : 0;
   }
 }

@@ -1,4 +1,4 @@
-import { aheadOf, distanceBetween, type Pose } from '../geometry';
+import { aheadOf, speedBetween, type Pose } from '../geometry';
 import { LAPS, PATH } from '../tuning';
 import { checkVelocity, speedOf, type Knot } from './Knot';
 import { TimeIndex } from './TimeIndex';
@@ -21,9 +21,7 @@ const NEWTON_TOLERANCE_S = 0.002;
 
 /** A wild speed can fake a stop, and so can a dropout that ends close to where it began. */
 function mayHoldStop(from: Knot, to: Knot, isBlind: boolean): boolean {
-  const leastMps = isBlind
-    ? Math.min(speedOf(from), speedOf(to))
-    : distanceBetween(from, to) / (to.timeS - from.timeS);
+  const leastMps = isBlind ? Math.min(speedOf(from), speedOf(to)) : speedBetween(from, to);
   return leastMps < LAPS.stopChordMps;
 }
 

@@ -1,5 +1,5 @@
 import { clamp } from '../../math/scalar';
-import { alignment, distanceBetween } from '../geometry';
+import { alignment, speedBetween } from '../geometry';
 import { FIXES, LAPS } from '../tuning';
 import { poseOf, speedOf, type Knot } from './Knot';
 import type { Path } from './Path';
@@ -11,20 +11,17 @@ function isLongJump(knot: Knot): boolean {
   return jump !== null && Math.hypot(jump.eastM, jump.northM) > longM;
 }
 
-const rateBetween = (from: Knot, to: Knot): number =>
-  distanceBetween(from, to) / (to.timeS - from.timeS);
-
 /**
  * A clock that is set forward looks like a dropout in which the vehicle went no further than
  * between any two fixes. One that is set back looks like a dropout at an impossible pace.
  */
 function hidesClockJump([before, from, to, after]: Knot[]): boolean {
   if (to.timeS - from.timeS < LAPS.dropoutSteps * (after.timeS - to.timeS)) return false;
-  const rates = [rateBetween(before, from), rateBetween(to, after)];
+  const rates = [speedBetween(before, from), speedBetween(to, after)];
   // A turn shortens the chord, to this share on a steady arc.
   const halfTurnRad = Math.acos(clamp(alignment(poseOf(before), poseOf(after)), -1, 1)) / 2;
   const chordShare = halfTurnRad > 0 ? Math.sin(halfTurnRad) / halfTurnRad : 1;
-  const rate = rateBetween(from, to);
+  const rate = speedBetween(from, to);
   return (
     Math.min(...rates) > LAPS.stopChordMps &&
     (rate < LAPS.clockJumpShare * chordShare * Math.min(...rates) ||

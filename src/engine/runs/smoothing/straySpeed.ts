@@ -1,8 +1,16 @@
 import { clamp } from '../../math/scalar';
-import { cheapest, integral, periodOf, steps, valueAt, type Series } from '../../math/series';
+import {
+  cheapest,
+  integral,
+  periodOf,
+  steps,
+  sumOfProducts,
+  valueAt,
+  type Series,
+} from '../../math/series';
 import { tracePath } from './path';
 import { LAG, STRAY } from './tuning';
-import type { RunWindow, Waypoint } from './window';
+import { speedOf, type RunWindow, type Waypoint } from './window';
 
 /** A negative log likelihood, given that one speed is this much too high. */
 type Cost = (excessMps: number) => number;
@@ -42,8 +50,6 @@ export function withStraySpeedMended(window: RunWindow): RunWindow {
   return { ...window, waypoints: window.waypoints.map(mended) };
 }
 
-const speedOf = ({ speedMps, roughSpeedMps }: Waypoint): number => speedMps ?? roughSpeedMps;
-
 /** For each delay that the receiver may have, the positions' verdict on the speed of any time. */
 function likelyReceivers(
   { waypoints, direction }: RunWindow,
@@ -62,12 +68,12 @@ function likelyReceivers(
     const misses = surprises(seen.map((mark) => valueAt(travelM, mark.timeS) - mark.distanceM));
     // Smoothing leaves the summed speeds short by its time constant × the speed.
     const paces = surprises(seen.map(({ timeS }) => valueAt(speed, timeS)));
-    const paced = inner(paces, paces);
-    const missedPace = inner(misses, paces);
+    const paced = sumOfProducts(paces, paces);
+    const missedPace = sumOfProducts(misses, paces);
     const smoothS = -missedPace / paced;
     const isLikely = direction * smoothS > LAG.shortestS && direction * smoothS < LAG.longestS;
     if (!isLikely) return [];
-    const own = inner(misses, misses) + smoothS * missedPace;
+    const own = sumOfProducts(misses, misses) + smoothS * missedPace;
 
     return (suspectS: number): Cost => {
       // What 1 m/s too much at that time adds to the summed speeds.
@@ -78,9 +84,9 @@ function likelyReceivers(
           return (periodS * (1 + past + past * share)) / 2 + smoothS * share;
         }),
       );
-      const addedPace = inner(added, paces);
-      const shared = inner(misses, added) + smoothS * addedPace;
-      const caused = inner(added, added) - addedPace ** 2 / paced;
+      const addedPace = sumOfProducts(added, paces);
+      const shared = sumOfProducts(misses, added) + smoothS * addedPace;
+      const caused = sumOfProducts(added, added) - addedPace ** 2 / paced;
       // The logarithm leaves the noise level open, so a noisy receiver's positions say less.
       return (excessMps) =>
         0.5 *
@@ -102,9 +108,6 @@ function surprises(distancesM: number[]): number[] {
     return surpriseM / Math.sqrt(total);
   });
 }
-
-const inner = (a: number[], b: number[]): number =>
-  a.reduce((sum, value, i) => sum + value * b[i], 0);
 
 /** The changes of acceleration around one speed. A corner costs the same when shaved; a spike less. */
 function roughness({ timesS, values }: Series, index: number, excessMps: number): number {

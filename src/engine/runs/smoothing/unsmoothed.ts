@@ -1,7 +1,16 @@
-import { atMost, cheapest, integral, mean, periodOf, steps, valueAt } from '../../math/series';
+import {
+  atMost,
+  cheapest,
+  integral,
+  mean,
+  periodOf,
+  steps,
+  sumOfProducts,
+  valueAt,
+} from '../../math/series';
 import { tracePath } from './path';
 import { LAG, UNSMOOTH } from './tuning';
-import type { RunWindow } from './window';
+import { speedOf, type RunWindow } from './window';
 
 /** The window with the receiver's smoothing taken out of its speeds, if the positions show any. */
 export function unsmoothed(window: RunWindow): RunWindow {
@@ -10,7 +19,7 @@ export function unsmoothed(window: RunWindow): RunWindow {
   if (window.repeatsSpeeds || fresh.length < UNSMOOTH.fewestSpeeds) return window;
   const speed = {
     timesS: fresh.map(({ timeS }) => timeS),
-    values: fresh.map(({ speedMps }) => speedMps ?? 0),
+    values: fresh.map(speedOf),
   };
   const travelM = integral(speed);
   const lastS = speed.timesS[fresh.length - 1];
@@ -42,7 +51,7 @@ export function unsmoothed(window: RunWindow): RunWindow {
     waypoints: waypoints.map((point) => ({
       ...point,
       speedMps: point.speedMps === null ? null : sharpened(point.timeS, point.speedMps),
-      roughSpeedMps: sharpened(point.timeS, point.speedMps ?? point.roughSpeedMps),
+      roughSpeedMps: sharpened(point.timeS, speedOf(point)),
     })),
   };
 }
@@ -50,7 +59,7 @@ export function unsmoothed(window: RunWindow): RunWindow {
 /** The standard deviation of `values` less any multiple of `cause`, without summing them again. */
 function scatterLeft(values: number[], cause: number[]): (multiple: number) => number {
   const covariance = (a: number[], b: number[]): number =>
-    mean(a.map((value, i) => value * b[i])) - mean(a) * mean(b);
+    sumOfProducts(a, b) / a.length - mean(a) * mean(b);
   const own = covariance(values, values);
   const shared = covariance(values, cause);
   const caused = covariance(cause, cause);

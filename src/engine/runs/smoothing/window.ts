@@ -49,6 +49,9 @@ interface WindowRequest {
   longestS: number;
 }
 
+/** The reported speed, or else the rough one. */
+export const speedOf = ({ speedMps, roughSpeedMps }: Waypoint): number => speedMps ?? roughSpeedMps;
+
 export const fixesOf = (readings: readonly CleanReading[]): Fix[] =>
   readings.filter((reading) => reading.kind === 'fix').sort((a, b) => a.timeS - b.timeS);
 
